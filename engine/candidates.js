@@ -1,0 +1,56 @@
+// A mask is a set of up to nine things. For digits, bit `digit - 1` stands for the digit.
+import { CELL_COUNT, CELLS, DIGITS, UNITS, UNITS_OF } from './units.js';
+
+const ALL_DIGITS = 0b111111111;
+const ZERO = '0'.charCodeAt(0);
+
+/** The number of bits in each mask. Hot loops read the table; the rest call `sizeOf`. */
+export const SIZES = [0];
+for (let mask = 1; mask <= ALL_DIGITS; mask++) SIZES.push(SIZES[mask >> 1] + (mask & 1));
+
+export const bitOf = (digit) => 1 << (digit - 1);
+export const sizeOf = (mask) => SIZES[mask];
+export const lowestIndex = (mask) => 31 - Math.clz32(mask & -mask);
+export const lowestDigit = (mask) => lowestIndex(mask) + 1;
+
+/** The items whose index is a bit of the mask. */
+export function itemsIn(mask, items) {
+  const chosen = [];
+  for (let rest = mask; rest !== 0; rest &= rest - 1) chosen.push(items[lowestIndex(rest)]);
+  return chosen;
+}
+
+export const digitsOf = (mask) => itemsIn(mask, DIGITS);
+
+/** The digit in a cell of an 81-character board, or 0. */
+export const digitAt = (board, cell) => board.charCodeAt(cell) - ZERO;
+
+const NO_UNIT_MASKS = UNITS.map(() => 0);
+const NO_CELL_MASKS = CELLS.map(() => 0);
+
+/** For each unit, the mask of the digits that it already holds. */
+export function digitsByUnit(board) {
+  const held = NO_UNIT_MASKS.slice();
+  for (let cell = 0; cell < CELL_COUNT; cell++) {
+    const digit = digitAt(board, cell);
+    if (digit === 0) continue;
+    const units = UNITS_OF[cell];
+    const bit = bitOf(digit);
+    held[units[0]] |= bit;
+    held[units[1]] |= bit;
+    held[units[2]] |= bit;
+  }
+  return held;
+}
+
+/** For each cell, the mask of the digits that none of its peers holds; 0 for a filled cell. */
+export function candidatesOf(board) {
+  const held = digitsByUnit(board);
+  const candidates = NO_CELL_MASKS.slice();
+  for (let cell = 0; cell < CELL_COUNT; cell++) {
+    if (digitAt(board, cell) !== 0) continue;
+    const units = UNITS_OF[cell];
+    candidates[cell] = ALL_DIGITS & ~(held[units[0]] | held[units[1]] | held[units[2]]);
+  }
+  return candidates;
+}

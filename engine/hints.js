@@ -1,0 +1,98 @@
+import { applyDeduction, copyGrid, gridOf } from './grid.js';
+import { easiestDeductions, recheck } from './solver.js';
+import { CELLS, FIRST_BOX, UNITS, UNITS_OF } from './units.js';
+
+const singlesOn = (grid) => easiestDeductions(grid, 'hiddenSingle');
+
+function lowestBy(items, costOf) {
+  const costs = items.map(costOf);
+  return items[costs.indexOf(Math.min(...costs))];
+}
+
+/** The single in the fullest unit. A hidden single in a box comes before any in a line. */
+function plainestSingle(grid, singles) {
+  const emptyIn = (unit) => UNITS[unit].filter((cell) => grid.digits[cell] === 0).length;
+  return lowestBy(singles, ({ cells, units: [unit] }) => {
+    if (unit === undefined) return Math.min(...UNITS_OF[cells[0]].map(emptyIn));
+    return emptyIn(unit) + (unit < FIRST_BOX ? UNITS[unit].length : 0);
+  });
+}
+
+/** The smallest pattern, from among those that lead straight to a single if any do. */
+function mostUseful(grid, deductions) {
+  const decisive = deductions.filter((deduction) => {
+    const after = copyGrid(grid);
+    applyDeduction(after, deduction);
+    return singlesOn(after).length > 0;
+  });
+  return lowestBy(decisive.length > 0 ? decisive : deductions, ({ cells }) => cells.length);
+}
+
+const stepOn = (grid, deduction) => ({ ...deduction, candidates: grid.candidates.slice() });
+
+/** The steps from a grid to the next placement, each the easiest that there is at its turn. */
+function runToPlacement(start, limit) {
+  const grid = copyGrid(start);
+  const steps = [];
+  for (;;) {
+    const deductions = easiestDeductions(grid, limit);
+    if (deductions.length === 0) throw new Error(`The board needs more than ${limit}.`);
+    if (deductions[0].placement) return [...steps, stepOn(grid, plainestSingle(grid, deductions))];
+    const deduction = mostUseful(grid, deductions);
+    steps.push(stepOn(grid, deduction));
+    applyDeduction(grid, deduction);
+  }
+}
+
+/** The patterns that still hold when taken in turn, then the single that they open; or null. */
+function replay(start, patterns) {
+  const grid = copyGrid(start);
+  const steps = [];
+  for (const pattern of patterns) {
+    const deduction = recheck(grid, pattern);
+    if (!deduction) continue;
+    steps.push(stepOn(grid, deduction));
+    applyDeduction(grid, deduction);
+  }
+  const singles = singlesOn(grid);
+  return singles.length > 0 ? [...steps, stepOn(grid, plainestSingle(grid, singles))] : null;
+}
+
+/** Each way to say less: leave out a pattern, latest first, or one cell of a colouring cluster. */
+function shorterVersions(patterns) {
+  const without = (items, item) => items.filter((other) => other !== item);
+  const withFewerSteps = patterns.map((pattern) => without(patterns, pattern)).reverse();
+  const withFewerCells = patterns
+    .filter(({ technique }) => technique === 'coloring')
+    .flatMap((cluster) =>
+      cluster.cells.map((cell) => {
+        const smaller = { ...cluster, cells: without(cluster.cells, cell) };
+        return patterns.map((pattern) => (pattern === cluster ? smaller : pattern));
+      }),
+    );
+  return [...withFewerSteps, ...withFewerCells];
+}
+
+function prune(start, steps) {
+  for (const patterns of shorterVersions(steps.slice(0, -1))) {
+    const shorter = replay(start, patterns);
+    if (shorter) return prune(start, shorter);
+  }
+  return steps;
+}
+
+/**
+ * What to show a player whose digits are `board`:
+ *   { wrongCell }  a digit there is wrong
+ *   { steps }      the deductions that lead to the next placement, which is the last of them. Each
+ *                  carries the `candidates` that stand just before it.
+ *   null           the board is solved
+ */
+export function findHint(board, { solution, hardestTechnique }) {
+  if (board === solution) return null;
+  const wrongCell = CELLS.find((cell) => board[cell] !== '0' && board[cell] !== solution[cell]);
+  if (wrongCell !== undefined) return { wrongCell };
+
+  const grid = gridOf(board);
+  return { steps: prune(grid, runToPlacement(grid, hardestTechnique)) };
+}

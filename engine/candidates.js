@@ -4,9 +4,8 @@ import { CELL_COUNT, CELLS, DIGITS, UNITS, UNITS_OF } from './units.js';
 const ALL_DIGITS = 0b111111111;
 const ZERO = '0'.charCodeAt(0);
 
-/** The number of bits in each mask. Hot loops read the table; the rest call `sizeOf`. */
-export const SIZES = [0];
-for (let mask = 1; mask <= ALL_DIGITS; mask++) SIZES.push(SIZES[mask >> 1] + (mask & 1));
+const SIZES = new Uint8Array(ALL_DIGITS + 1);
+for (let mask = 1; mask <= ALL_DIGITS; mask++) SIZES[mask] = SIZES[mask >> 1] + (mask & 1);
 
 export const bitOf = (digit) => 1 << (digit - 1);
 export const sizeOf = (mask) => SIZES[mask];
@@ -29,7 +28,7 @@ const NO_UNIT_MASKS = UNITS.map(() => 0);
 const NO_CELL_MASKS = CELLS.map(() => 0);
 
 /** For each unit, the mask of the digits that it already holds. */
-export function digitsByUnit(board) {
+function digitsByUnit(board) {
   const held = NO_UNIT_MASKS.slice();
   for (let cell = 0; cell < CELL_COUNT; cell++) {
     const digit = digitAt(board, cell);

@@ -1,11 +1,11 @@
-import { bitOf, candidatesOf, digitAt } from './candidates.js';
-import { copyGrid, eliminate, gridOf, place } from './grid.js';
+// Givens and solutions here are arrays of 81 digits, with 0 for an empty cell.
+import { copyGrid, eliminate, gridOfDigits, place } from './grid.js';
 import { shuffled } from './random.js';
-import { findSolutions } from './search.js';
+import { findSolutions, placeSingles } from './search.js';
 import { CELL_COUNT, DIGITS, FIRST_BOX, range, UNITS } from './units.js';
 
-const EMPTY_BOARD = '0'.repeat(CELL_COUNT);
 const DIAGONAL_BOXES = [0, 4, 8].map((box) => FIRST_BOX + box);
+const NO_GIVENS = range(CELL_COUNT).fill(0);
 
 /** The cell that a half turn of the board puts in this one's place. */
 export const oppositeOf = (cell) => CELL_COUNT - 1 - cell;
@@ -13,41 +13,39 @@ export const oppositeOf = (cell) => CELL_COUNT - 1 - cell;
 /** One cell of each opposite pair, and the centre. */
 export const HALF_BOARD = range(Math.ceil(CELL_COUNT / 2));
 
-const withCell = (board, cell, value) => board.slice(0, cell) + value + board.slice(cell + 1);
-
-/** Flips a cell and its opposite between empty and given. */
+/** A copy of the givens, with a cell and its opposite flipped between empty and given. */
 export function togglePair(givens, solution, cell) {
-  const source = givens[cell] === '0' ? solution : EMPTY_BOARD;
-  const opposite = oppositeOf(cell);
-  return withCell(withCell(givens, cell, source[cell]), opposite, source[opposite]);
+  const source = givens[cell] === 0 ? solution : NO_GIVENS;
+  const toggled = givens.slice();
+  toggled[cell] = source[cell];
+  toggled[oppositeOf(cell)] = source[oppositeOf(cell)];
+  return toggled;
 }
 
 function randomSolution(random) {
   // The diagonal boxes share no line, so any filling of them can be completed.
-  const grid = gridOf(EMPTY_BOARD);
+  const grid = gridOfDigits(NO_GIVENS.slice());
   for (const box of DIAGONAL_BOXES) {
     shuffled(DIGITS, random).forEach((digit, position) => place(grid, UNITS[box][position], digit));
   }
   // The search tries low digits first, and new labels hide that habit.
   const labels = shuffled(DIGITS, random);
-  return findSolutions(grid, 1)[0]
-    .digits.map((digit) => labels[digit - 1])
-    .join('');
+  const [{ digits }] = findSolutions(grid, 1);
+  for (let cell = 0; cell < CELL_COUNT; cell++) digits[cell] = labels[digits[cell] - 1];
+  return digits;
 }
 
 /** The board was unique with this pair given, so any second solution differs in one of the two. */
 function staysUnique(givens, solution, cell) {
   const pair = [cell, oppositeOf(cell)];
-  const candidates = candidatesOf(givens);
-  const inDoubt = pair.filter((one) => candidates[one] !== bitOf(digitAt(solution, one)));
-  if (inDoubt.length === 0) return true;
-
-  const grid = gridOf(givens, candidates);
-  return inDoubt.every((one) => {
-    const digit = digitAt(solution, one);
+  const grid = gridOfDigits(givens.slice());
+  const isFilled = (one) => grid.digits[one] !== 0;
+  placeSingles(grid, () => pair.every(isFilled));
+  return pair.every((one) => {
+    if (isFilled(one)) return true;
     const otherwise = copyGrid(grid);
-    eliminate(otherwise, one, digit);
-    place(grid, one, digit);
+    eliminate(otherwise, one, solution[one]);
+    place(grid, one, solution[one]);
     return findSolutions(otherwise, 1).length === 0;
   });
 }

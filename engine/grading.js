@@ -1,18 +1,10 @@
-import { digitsByUnit, sizeOf } from './candidates.js';
 import { gridOf } from './grid.js';
 import { TECHNIQUE_IDS } from './ladder.js';
 import { ratingOf } from './rating.js';
 import { findSolutions } from './search.js';
 import { hardestTechniqueOf, solveInRounds } from './solver.js';
-import { CELL_COUNT } from './units.js';
 
 const VERDICTS_BY_SOLUTION_COUNT = ['noSolution', 'beyondLadder', 'manySolutions'];
-
-/** Each given adds a new digit to three units, unless it repeats one. */
-function repeatsADigit(givens, givenCount) {
-  const heldCount = digitsByUnit(givens).reduce((total, mask) => total + sizeOf(mask), 0);
-  return heldCount < givenCount * 3;
-}
 
 /**
  * Returns { grade, rating }. The grade is the hardest technique that the board needs. Where logic
@@ -20,9 +12,7 @@ function repeatsADigit(givens, givenCount) {
  */
 export function gradeBoard(givens) {
   const grid = gridOf(givens);
-  if (repeatsADigit(givens, CELL_COUNT - grid.emptyCount)) {
-    return { grade: 'noSolution', rating: null };
-  }
+  if (grid === null) return { grade: 'noSolution', rating: null };
 
   // No technique assumes that the solution is unique, so each keeps every solution. Finishing the
   // board therefore proves it unique, and the search can start where logic stalled.

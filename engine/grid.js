@@ -1,85 +1,96 @@
-// A grid is a board being solved. It keeps what is still possible from two sides, in step:
-//   candidates[cell]             the mask of digits that the cell can take
-//   places[slotOf(unit, digit)]  the mask of positions in UNITS[unit] that the digit can take
-// Both are 0 once settled. They are plain arrays because those copy faster than typed ones.
-import { bitOf, candidatesOf, digitAt, itemsIn, lowestDigit, lowestIndex } from './candidates.js';
-import { CELL_COUNT, CELLS, range, UNIT_COUNT, UNITS, UNITS_OF } from './units.js';
+// A grid is a board being solved. Its candidates are bitboards: for each digit and each band of
+// three rows, one 27-bit plane of the cells that can still take the digit, in reading order.
+// Placing a digit is then a dozen ANDs, and singles are found 27 cells at a time.
+// `digits` and `planes` are plain arrays, which copy faster than small typed ones. `tables` is the
+// cache of tables.js.
+import { digitAt, lowestIndex } from './candidates.js';
+import { CELL_COUNT, CELLS, PEERS, range } from './units.js';
 
-export const SLOT_COUNT = UNIT_COUNT * 9;
-export const slotOf = (unit, digit) => unit * 9 + digit - 1;
+export const BAND_COUNT = 3;
+export const BAND_SIZE = 27;
+export const planeOf = (digit, band) => (digit - 1) * BAND_COUNT + band;
 
-const NO_PLACES = range(SLOT_COUNT).fill(0);
+const PLANE_COUNT = 9 * BAND_COUNT;
+const bandOf = (cell) => (cell / BAND_SIZE) | 0;
+const bitInBand = (cell) => 1 << (cell % BAND_SIZE);
 
-// Six numbers a cell: for its row, column and box, the slot before digit 1 and the cell's bit there.
-const LISTINGS = [];
+/** The first cell of a plane. */
+export const lowestCell = (plane, band) => band * BAND_SIZE + lowestIndex(plane);
+
+const PEER_PLANES = new Int32Array(CELL_COUNT * BAND_COUNT);
 for (const cell of CELLS) {
-  for (const unit of UNITS_OF[cell]) LISTINGS.push(slotOf(unit, 0), 1 << UNITS[unit].indexOf(cell));
+  for (const peer of PEERS[cell]) PEER_PLANES[cell * BAND_COUNT + bandOf(peer)] |= bitInBand(peer);
 }
 
-function togglePlaces(places, cell, digit) {
-  const at = cell * 6;
-  places[LISTINGS[at] + digit] ^= LISTINGS[at + 1];
-  places[LISTINGS[at + 2] + digit] ^= LISTINGS[at + 3];
-  places[LISTINGS[at + 4] + digit] ^= LISTINGS[at + 5];
+const OPEN_PLANES = range(PLANE_COUNT).fill((1 << BAND_SIZE) - 1);
+
+function clearPeers(planes, cell, digit) {
+  const plane = planeOf(digit, 0);
+  const peers = cell * BAND_COUNT;
+  planes[plane] &= ~PEER_PLANES[peers];
+  planes[plane + 1] &= ~PEER_PLANES[peers + 1];
+  planes[plane + 2] &= ~PEER_PLANES[peers + 2];
 }
 
-/** The grid of an 81-character board. It takes over the array of candidates. */
-export function gridOf(board, candidates = candidatesOf(board)) {
-  const digits = CELLS.slice();
-  const places = NO_PLACES.slice();
-  let emptyCount = 0;
-  for (let cell = 0; cell < CELL_COUNT; cell++) {
-    digits[cell] = digitAt(board, cell);
-    if (digits[cell] === 0) emptyCount++;
-    for (let rest = candidates[cell]; rest !== 0; rest &= rest - 1) {
-      togglePlaces(places, cell, lowestDigit(rest));
-    }
-  }
-  return { digits, candidates, places, emptyCount };
-}
-
-export const copyGrid = ({ digits, candidates, places, emptyCount }) => ({
+export const copyGrid = ({ digits, planes, emptyCount, tables }) => ({
   digits: digits.slice(),
-  candidates: candidates.slice(),
-  places: places.slice(),
+  planes: planes.slice(),
   emptyCount,
+  tables,
 });
 
-export const boardOf = (grid) => grid.digits.join('');
-
-export const canHold = (grid, cell, digit) => (grid.candidates[cell] & bitOf(digit)) !== 0;
-
-/** The cells of a unit that can still take a digit, ascending. */
-export const cellsFor = (grid, unit, digit) =>
-  itemsIn(grid.places[slotOf(unit, digit)], UNITS[unit]);
+export const canHold = (grid, cell, digit) =>
+  (grid.planes[planeOf(digit, bandOf(cell))] & bitInBand(cell)) !== 0;
 
 export function eliminate(grid, cell, digit) {
-  if (!canHold(grid, cell, digit)) return;
-  grid.candidates[cell] ^= bitOf(digit);
-  togglePlaces(grid.places, cell, digit);
+  grid.planes[planeOf(digit, bandOf(cell))] &= ~bitInBand(cell);
+  grid.tables = null;
 }
 
-/** Does nothing unless the digit is a candidate, so a grid never gains a repeated digit. */
+/** Does nothing unless the digit is a candidate, so a grid never holds a repeated digit. */
 export function place(grid, cell, digit) {
   if (!canHold(grid, cell, digit)) return;
-  const { candidates, places } = grid;
-  for (let rest = candidates[cell]; rest !== 0; rest &= rest - 1) {
-    togglePlaces(places, cell, lowestDigit(rest));
+  const { planes } = grid;
+  const otherCells = ~bitInBand(cell);
+  for (let plane = bandOf(cell); plane < PLANE_COUNT; plane += BAND_COUNT) {
+    planes[plane] &= otherCells;
   }
-  candidates[cell] = 0;
-  for (let side = 0; side < 3; side++) {
-    const unit = UNITS_OF[cell][side];
-    for (let rest = places[slotOf(unit, digit)]; rest !== 0; rest &= rest - 1) {
-      const peer = UNITS[unit][lowestIndex(rest)];
-      candidates[peer] ^= bitOf(digit);
-      togglePlaces(places, peer, digit);
-    }
-  }
+  clearPeers(planes, cell, digit);
   grid.digits[cell] = digit;
   grid.emptyCount--;
+  grid.tables = null;
 }
 
 export function applyDeduction(grid, { placement, eliminations }) {
   if (placement) place(grid, placement.cell, placement.digit);
   else for (const { cell, digit } of eliminations) eliminate(grid, cell, digit);
 }
+
+/** The grid of 81 digits, 0 for an empty cell; or null if a unit repeats one. It keeps the array. */
+export function gridOfDigits(digits) {
+  const planes = OPEN_PLANES.slice();
+  const filled = [0, 0, 0];
+  let emptyCount = CELL_COUNT;
+  for (let band = 0; band < BAND_COUNT; band++) {
+    for (let index = 0; index < BAND_SIZE; index++) {
+      const cell = band * BAND_SIZE + index;
+      const digit = digits[cell];
+      if (digit === 0) continue;
+      if ((planes[planeOf(digit, band)] & (1 << index)) === 0) return null;
+      clearPeers(planes, cell, digit);
+      filled[band] |= 1 << index;
+      emptyCount--;
+    }
+  }
+  for (let plane = 0; plane < PLANE_COUNT; plane++) planes[plane] &= ~filled[plane % BAND_COUNT];
+  return { digits, planes, emptyCount, tables: null };
+}
+
+/** Likewise for an 81-character board. */
+export function gridOf(board) {
+  const digits = CELLS.slice();
+  for (let cell = 0; cell < CELL_COUNT; cell++) digits[cell] = digitAt(board, cell);
+  return gridOfDigits(digits);
+}
+
+export const boardOf = (grid) => grid.digits.join('');

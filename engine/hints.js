@@ -1,5 +1,6 @@
 import { applyDeduction, copyGrid, gridOf } from './grid.js';
 import { easiestDeductions, recheck } from './solver.js';
+import { tablesOf } from './tables.js';
 import { CELLS, FIRST_BOX, UNITS, UNITS_OF } from './units.js';
 
 const singlesOn = (grid) => easiestDeductions(grid, 'hiddenSingle');
@@ -11,7 +12,7 @@ function lowestBy(items, costOf) {
 
 /** The single in the fullest unit. A hidden single in a box comes before any in a line. */
 function plainestSingle(grid, singles) {
-  const emptyIn = (unit) => UNITS[unit].filter((cell) => grid.digits[cell] === 0).length;
+  const emptyIn = (unit) => tablesOf(grid).emptyCounts[unit];
   return lowestBy(singles, ({ cells, units: [unit] }) => {
     if (unit === undefined) return Math.min(...UNITS_OF[cells[0]].map(emptyIn));
     return emptyIn(unit) + (unit < FIRST_BOX ? UNITS[unit].length : 0);
@@ -28,7 +29,7 @@ function mostUseful(grid, deductions) {
   return lowestBy(decisive.length > 0 ? decisive : deductions, ({ cells }) => cells.length);
 }
 
-const stepOn = (grid, deduction) => ({ ...deduction, candidates: grid.candidates.slice() });
+const stepOn = (grid, deduction) => ({ ...deduction, candidates: tablesOf(grid).candidates });
 
 /** The steps from a grid to the next placement, each the easiest that there is at its turn. */
 function runToPlacement(start, limit) {

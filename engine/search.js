@@ -1,79 +1,108 @@
 // Trial and error, for what logic cannot say: whether a board has no solution, one or several.
 // A constraint is a cell that needs a digit (0-80), or a unit's digit that needs a cell (81 + slot).
-import { lowestDigit, lowestIndex, SIZES } from './candidates.js';
-import { copyGrid, place, SLOT_COUNT } from './grid.js';
-import { CELL_COUNT, range, UNITS } from './units.js';
+import { sizeOf } from './candidates.js';
+import { BAND_COUNT, canHold, copyGrid, lowestCell, place, planeOf } from './grid.js';
+import { cellsFor, SLOT_COUNT, tablesOf } from './tables.js';
+import { visitHiddenSingles, visitNakedSingles } from './techniques/singles.js';
+import { CELL_COUNT, DIGITS } from './units.js';
 
 const CONSTRAINT_COUNT = CELL_COUNT + SLOT_COUNT;
 const CONSTRAINTS_PER_CELL = 4;
-const EVEN_WEIGHTS = range(CONSTRAINT_COUNT).fill(1);
+const DEAD_END = -1;
+const NO_PAIR = -2;
 
-const optionsOf = (grid, constraint) =>
-  constraint < CELL_COUNT ? grid.candidates[constraint] : grid.places[constraint - CELL_COUNT];
+// Nearly every board is settled in fewer guesses than this, and those are best made without delay.
+const QUICK_GUESSES = 100;
 
-/** Meets a constraint with the lowest of the options. */
-function meet(grid, constraint, options) {
-  if (constraint < CELL_COUNT) {
-    place(grid, constraint, lowestDigit(options));
-  } else {
-    const slot = constraint - CELL_COUNT;
-    place(grid, UNITS[Math.floor(slot / 9)][lowestIndex(options)], (slot % 9) + 1);
+const cellCountOf = (plane) =>
+  sizeOf(plane & 511) + sizeOf((plane >> 9) & 511) + sizeOf(plane >> 18);
+
+/** Any cell with two candidates. */
+function quickConstraint({ planes, emptyCount }) {
+  let choice = NO_PAIR;
+  let openCount = 0;
+  for (let band = 0; band < BAND_COUNT; band++) {
+    let once = 0;
+    let twice = 0;
+    let thrice = 0;
+    for (let digit = 1; digit <= 9; digit++) {
+      const plane = planes[planeOf(digit, band)];
+      thrice |= twice & plane;
+      twice |= once & plane;
+      once |= plane;
+    }
+    openCount += cellCountOf(once);
+    if (twice !== thrice) choice = lowestCell(twice & ~thrice, band);
   }
+  return openCount === emptyCount ? choice : DEAD_END;
 }
 
-/** Meets the constraints in `masks` that leave no choice, and says whether there were any. */
-function meetForced(grid, masks, firstConstraint) {
-  const before = grid.emptyCount;
-  for (let index = 0; index < masks.length; index++) {
-    if (SIZES[masks[index]] === 1) meet(grid, firstConstraint + index, masks[index]);
-  }
-  return grid.emptyCount < before;
-}
-
-/** The constraint with the fewest options for its weight, or -1 if some constraint has none. */
-function tightestConstraint(grid, weights) {
-  let tightest = -1;
-  let bestSize = 10;
-  let bestWeight = 1;
+/**
+ * The constraint with few options that has failed most. Without that, a sparse board with a small
+ * contradiction would meet it again under every way of filling the rest.
+ */
+function tightestConstraint(grid, failures) {
+  const { candidates, places } = tablesOf(grid);
+  let tightest = DEAD_END;
+  let bestScore = 0;
   let openCount = 0;
   for (let constraint = 0; constraint < CONSTRAINT_COUNT; constraint++) {
-    const size = SIZES[optionsOf(grid, constraint)];
-    if (size === 0) continue;
+    const options =
+      constraint < CELL_COUNT ? candidates[constraint] : places[constraint - CELL_COUNT];
+    if (options === 0) continue;
     openCount++;
-    if (size * bestWeight < bestSize * weights[constraint]) {
-      tightest = constraint;
-      bestSize = size;
-      bestWeight = weights[constraint];
-    }
+    const score = (1 + (failures[constraint] ?? 0)) / sizeOf(options);
+    if (score > bestScore) [tightest, bestScore] = [constraint, score];
   }
-  return openCount === grid.emptyCount * CONSTRAINTS_PER_CELL ? tightest : -1;
+  return openCount === grid.emptyCount * CONSTRAINTS_PER_CELL ? tightest : DEAD_END;
 }
 
-function explore(grid, limit, weights, solutions) {
-  while (grid.emptyCount > 0) {
-    if (!meetForced(grid, grid.candidates, 0) && !meetForced(grid, grid.places, CELL_COUNT)) break;
+/** The placements that would meet a constraint. */
+function guessesFor(grid, constraint) {
+  if (constraint < CELL_COUNT) {
+    const digits = DIGITS.filter((digit) => canHold(grid, constraint, digit));
+    return digits.map((digit) => ({ cell: constraint, digit }));
   }
-  if (grid.emptyCount === 0) {
-    solutions.push(grid);
+  const slot = constraint - CELL_COUNT;
+  const digit = (slot % 9) + 1;
+  return cellsFor(tablesOf(grid), Math.floor(slot / 9), digit).map((cell) => ({ cell, digit }));
+}
+
+const isSolved = (grid) => grid.emptyCount === 0;
+
+/** Places singles while there are any, or until `isEnough`. */
+export function placeSingles(grid, isEnough = isSolved) {
+  while (!isEnough(grid)) {
+    const before = grid.emptyCount;
+    visitNakedSingles(grid, place);
+    if (grid.emptyCount === before) visitHiddenSingles(grid, place);
+    if (grid.emptyCount === before) return;
+  }
+}
+
+function explore(grid, search) {
+  placeSingles(grid);
+  if (isSolved(grid)) {
+    search.solutions.push(grid);
     return;
   }
-  const constraint = tightestConstraint(grid, weights);
-  if (constraint < 0) return;
+  const isQuick = search.guessCount++ < QUICK_GUESSES;
+  let constraint = isQuick ? quickConstraint(grid) : NO_PAIR;
+  if (constraint === NO_PAIR) constraint = tightestConstraint(grid, search.failures);
+  if (constraint === DEAD_END) return;
 
-  for (let rest = optionsOf(grid, constraint); rest !== 0; rest &= rest - 1) {
+  for (const { cell, digit } of guessesFor(grid, constraint)) {
     const trial = copyGrid(grid);
-    meet(trial, constraint, rest);
-    explore(trial, limit, weights, solutions);
-    if (solutions.length === limit) return;
+    place(trial, cell, digit);
+    explore(trial, search);
+    if (search.solutions.length === search.limit) return;
   }
-  // A constraint that keeps failing is tried earlier from now on. Otherwise a sparse board with a
-  // small contradiction would meet it again under every way of filling the rest.
-  weights[constraint]++;
+  search.failures[constraint] = (search.failures[constraint] ?? 0) + 1;
 }
 
-/** Up to `limit` solved grids that complete a grid with no repeated digit. It uses the grid up. */
+/** Up to `limit` solved grids that complete this one. It uses the grid up. */
 export function findSolutions(grid, limit) {
-  const solutions = [];
-  explore(grid, limit, EVEN_WEIGHTS.slice(), solutions);
-  return solutions;
+  const search = { limit, solutions: [], guessCount: 0, failures: [] };
+  explore(grid, search);
+  return search.solutions;
 }

@@ -1,5 +1,5 @@
 import { itemsIn } from '../candidates.js';
-import { cellsFor, slotOf } from '../grid.js';
+import { cellsFor, slotOf } from '../tables.js';
 import { DIGITS, FIRST_COLUMN, FIRST_ROW, range, UNITS } from '../units.js';
 import { lockedSetTechnique } from './lockedSets.js';
 
@@ -8,7 +8,7 @@ const COLUMNS = range(9, FIRST_COLUMN);
 
 const lineViews = (bases, covers) =>
   DIGITS.map((digit) => ({
-    digit,
+    subject: digit,
     bases,
     covers,
     indexes: bases.map((line) => slotOf(line, digit)),
@@ -21,13 +21,14 @@ const views = [...lineViews(ROWS, COLUMNS), ...lineViews(COLUMNS, ROWS)];
  * to every one of those cover lines. So it goes nowhere else in them.
  */
 const FISH = {
-  masksOf: (grid) => grid.places,
+  masksOf: (tables) => tables.places,
+  openCountsOf: (tables) => tables.unplacedCounts,
   views,
   viewOf: ({ digits, units }) =>
-    views.find(({ digit, bases }) => digit === digits[0] && bases.includes(units[0])),
-  describe: (grid, { digit, bases, covers }, { members, options, losses }) => ({
+    views.find(({ subject, bases }) => subject === digits[0] && bases.includes(units[0])),
+  describe: (tables, { view: { subject: digit, bases, covers }, members, options, losses }) => ({
     cells: itemsIn(members, bases)
-      .flatMap((line) => cellsFor(grid, line, digit))
+      .flatMap((line) => cellsFor(tables, line, digit))
       .sort((a, b) => a - b),
     digits: [digit],
     units: [...itemsIn(members, bases), ...itemsIn(options, covers)],

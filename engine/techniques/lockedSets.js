@@ -6,10 +6,11 @@
 //   naked subset   cells of a unit    digits
 //   hidden subset  digits             cells of a unit
 //   fish           rows, for a digit  columns (or the other way round)
-import { lowestIndex, SIZES } from '../candidates.js';
+import { lowestIndex, sizeOf } from '../candidates.js';
+import { tablesOf } from '../tables.js';
 
-// Scratch space, so that a search that finds nothing allocates nothing.
-const table = [0, 0, 0, 0, 0, 0, 0, 0, 0];
+// The options of each member, for the table being searched.
+const table = new Uint16Array(9);
 
 function lossesTo(members, options) {
   const losses = [];
@@ -22,64 +23,72 @@ function lossesTo(members, options) {
   return losses;
 }
 
-function extend(sets, size, eligible, members, options) {
+function extend(sets, view, size, eligible, members, options) {
   for (let rest = eligible; rest !== 0; rest &= rest - 1) {
     const moreOptions = options | table[lowestIndex(rest)];
-    if (SIZES[moreOptions] > size) continue;
+    if (sizeOf(moreOptions) > size) continue;
     const moreMembers = members | (rest & -rest);
-    if (SIZES[moreMembers] < size) {
-      extend(sets, size, rest & (rest - 1), moreMembers, moreOptions);
+    if (sizeOf(moreMembers) < size) {
+      extend(sets, view, size, rest & (rest - 1), moreMembers, moreOptions);
     } else {
       const losses = lossesTo(moreMembers, moreOptions);
-      if (losses.length > 0) sets.push({ members: moreMembers, options: moreOptions, losses });
+      if (losses.length > 0)
+        sets.push({ view, members: moreMembers, options: moreOptions, losses });
     }
   }
 }
 
-function lockedSetsIn(masks, indexes, size) {
+/** Adds the sets of one table that cost another member something. */
+function addLockedSets(sets, masks, view, size) {
+  const { indexes } = view;
   let eligible = 0;
-  let unsettled = 0;
   for (let member = 0; member < 9; member++) {
     const options = masks[indexes[member]];
     table[member] = options;
-    if (options === 0) continue;
-    unsettled++;
-    if (SIZES[options] <= size) eligible |= 1 << member;
+    eligible |= (Number(options !== 0) & Number(sizeOf(options) <= size)) << member;
   }
-  if (SIZES[eligible] < size || unsettled === size) return null;
-  const sets = [];
-  extend(sets, size, eligible, 0, 0);
-  return sets;
+  if (sizeOf(eligible) >= size) extend(sets, view, size, eligible, 0, 0);
 }
+
+const patternOf = ({ digits, units }) => `${digits} in ${units}`;
 
 /**
  * Builds a technique from one reading of the table:
- *   masksOf(grid)       the array that holds the members' options
- *   views               the tables to search, each with the `indexes` of its nine members there
- *   viewOf(deduction)   the view that a deduction came from
- *   describe(grid, view, { members, options, losses })   its cells, digits, units and eliminations
+ *   masksOf(tables)       the array that holds the members' options
+ *   openCountsOf(tables)  how many members are unsettled, by a view's `subject`
+ *   views                 the tables to search: each has a `subject` (its unit or digit), and the
+ *                         `indexes` of its nine members in the masks
+ *   viewOf(deduction)     the view that a deduction came from
+ *   describe(tables, { view, members, options, losses })  its cells, digits, units, eliminations
  */
-export function lockedSetTechnique(technique, size, { masksOf, views, viewOf, describe }) {
-  function findIn(grid, someViews) {
-    const masks = masksOf(grid);
-    const found = [];
-    for (let index = 0; index < someViews.length; index++) {
-      const view = someViews[index];
-      const sets = lockedSetsIn(masks, view.indexes, size);
-      if (sets === null || sets.length === 0) continue;
-      for (const set of sets) {
-        const { cells, digits, units, eliminations } = describe(grid, view, set);
-        found.push({ technique, cells, digits, units, eliminations, placement: null });
-      }
-    }
-    return found;
-  }
+export function lockedSetTechnique(technique, size, reading) {
+  const { masksOf, openCountsOf, views, viewOf, describe } = reading;
 
-  const patternOf = ({ digits, units }) => `${digits} in ${units}`;
+  const deductionsOf = (tables, sets) =>
+    sets.map((set) => {
+      const { cells, digits, units, eliminations } = describe(tables, set);
+      return { technique, cells, digits, units, eliminations, placement: null };
+    });
 
   return {
-    find: (grid) => findIn(grid, views),
-    recheck: (grid, deduction) =>
-      findIn(grid, [viewOf(deduction)]).find((other) => patternOf(other) === patternOf(deduction)),
+    find(grid) {
+      const tables = tablesOf(grid);
+      const masks = masksOf(tables);
+      const openCounts = openCountsOf(tables);
+      const sets = [];
+      for (const view of views) {
+        // What a set leaves over is a set too, with the table read the other way. Where that one
+        // is the smaller, an easier technique has already made the same eliminations.
+        if (openCounts[view.subject] >= size * 2) addLockedSets(sets, masks, view, size);
+      }
+      return deductionsOf(tables, sets);
+    },
+
+    recheck(grid, deduction) {
+      const tables = tablesOf(grid);
+      const sets = [];
+      addLockedSets(sets, masksOf(tables), viewOf(deduction), size);
+      return deductionsOf(tables, sets).find((other) => patternOf(other) === patternOf(deduction));
+    },
   };
 }

@@ -1,18 +1,22 @@
 import { digitsOf, itemsIn } from '../candidates.js';
-import { slotOf } from '../grid.js';
+import { slotOf } from '../tables.js';
 import { DIGITS, UNITS, UNITS_BOXES_FIRST } from '../units.js';
 import { lockedSetTechnique } from './lockedSets.js';
 
 function unitViews(indexesOf) {
-  const views = UNITS_BOXES_FIRST.map((unit) => ({ unit, indexes: indexesOf(unit) }));
-  return { views, viewOf: ({ units }) => views.find(({ unit }) => unit === units[0]) };
+  const views = UNITS_BOXES_FIRST.map((unit) => ({ subject: unit, indexes: indexesOf(unit) }));
+  return {
+    openCountsOf: (tables) => tables.emptyCounts,
+    views,
+    viewOf: ({ units }) => views.find(({ subject }) => subject === units[0]),
+  };
 }
 
 /** N cells of a unit with N candidates between them take all N, so its other cells take none. */
 const NAKED = {
-  masksOf: (grid) => grid.candidates,
+  masksOf: (tables) => tables.candidates,
   ...unitViews((unit) => UNITS[unit]),
-  describe: (_, { unit }, { members, options, losses }) => ({
+  describe: (_, { view: { subject: unit }, members, options, losses }) => ({
     cells: itemsIn(members, UNITS[unit]),
     digits: digitsOf(options),
     units: [unit],
@@ -25,9 +29,9 @@ const NAKED = {
 
 /** N digits with N places in a unit fill all N, so those cells have no room for other digits. */
 const HIDDEN = {
-  masksOf: (grid) => grid.places,
+  masksOf: (tables) => tables.places,
   ...unitViews((unit) => DIGITS.map((digit) => slotOf(unit, digit))),
-  describe: (_, { unit }, { members, options, losses }) => ({
+  describe: (_, { view: { subject: unit }, members, options, losses }) => ({
     cells: itemsIn(options, UNITS[unit]),
     digits: digitsOf(members),
     units: [unit],

@@ -2,8 +2,8 @@
 // which forces any two-candidate peer with that digit to its other one, and so on. If some cell
 // down the chain is forced to the first digit, one end or the other holds that digit, and a cell
 // that sees both ends cannot.
-import { bitOf, lowestDigit, lowestIndex, SIZES } from '../candidates.js';
-import { canHold, slotOf } from '../grid.js';
+import { bitOf, lowestDigit, lowestIndex, sizeOf } from '../candidates.js';
+import { slotOf, tablesOf } from '../tables.js';
 import { CELL_COUNT, PEERS, sees, UNIT_BITS, UNITS, UNITS_OF } from '../units.js';
 
 // A node is a two-candidate cell set to one of its digits: `cell * 2` for the lower, and
@@ -28,7 +28,7 @@ function linkNodes({ candidates }) {
   const nodes = [];
   for (let cell = 0; cell < CELL_COUNT; cell++) {
     const mask = candidates[cell];
-    if (SIZES[mask] !== 2) continue;
+    if (sizeOf(mask) !== 2) continue;
     const low = cell * 2;
     digitOf[low] = lowestDigit(mask);
     digitOf[low + 1] = lowestDigit(mask & (mask - 1));
@@ -68,7 +68,7 @@ function cellsTo(end) {
 }
 
 /** Adds the shortest useful chains from one node to `best`, unless it already has shorter ones. */
-function searchFrom(grid, start, best) {
+function searchFrom(tables, start, best) {
   const first = start >> 1;
   const digit = digitOf[start ^ 1];
   lengthTo.fill(0);
@@ -86,26 +86,26 @@ function searchFrom(grid, start, best) {
       // A chain reads the same from either end, so it is taken from the lower one only.
       const last = node >> 1;
       if (digitOf[node] !== digit || last <= first) continue;
-      if (!endsTrapACell(grid, first, last, digit)) continue;
+      if (!endsTrapACell(tables, first, last, digit)) continue;
       if (lengthTo[node] < best.length) Object.assign(best, { length: lengthTo[node], chains: [] });
       best.chains.push({ cells: cellsTo(node), digit });
     }
   }
 }
 
-function followChain(grid, cells, digit) {
+function followChain({ candidates }, cells, digit) {
   const links = [];
   let ruledOut = digit;
   for (let index = 0; index < cells.length; index++) {
-    const mask = grid.candidates[cells[index]];
-    if (SIZES[mask] !== 2 || (mask & bitOf(ruledOut)) === 0) return undefined;
+    const mask = candidates[cells[index]];
+    if (sizeOf(mask) !== 2 || (mask & bitOf(ruledOut)) === 0) return undefined;
     ruledOut = lowestDigit(mask ^ bitOf(ruledOut));
     if (index + 1 < cells.length) {
       links.push({ from: cells[index], to: cells[index + 1], digit: ruledOut });
     }
   }
   const eliminations = PEERS[cells[0]]
-    .filter((cell) => canHold(grid, cell, digit) && sees(cell, cells[cells.length - 1]))
+    .filter((cell) => candidates[cell] & bitOf(digit) && sees(cell, cells[cells.length - 1]))
     .map((cell) => ({ cell, digit }));
   if (ruledOut !== digit || eliminations.length === 0) return undefined;
   return {
@@ -125,11 +125,12 @@ function followChain(grid, cells, digit) {
  */
 export const xyChain = {
   find(grid) {
+    const tables = tablesOf(grid);
     const best = { length: NODE_COUNT, chains: [] };
-    for (const node of linkNodes(grid)) {
-      if (forcedCount[node] > 0) searchFrom(grid, node, best);
+    for (const node of linkNodes(tables)) {
+      if (forcedCount[node] > 0) searchFrom(tables, node, best);
     }
-    return best.chains.map(({ cells, digit }) => followChain(grid, cells, digit));
+    return best.chains.map(({ cells, digit }) => followChain(tables, cells, digit));
   },
-  recheck: (grid, { cells, digits }) => followChain(grid, cells, digits[0]),
+  recheck: (grid, { cells, digits }) => followChain(tablesOf(grid), cells, digits[0]),
 };

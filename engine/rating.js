@@ -4,17 +4,17 @@ import { RATING_BANDS } from './ladder.js';
 // cell. `efforts` are the totals at the bottom and the top of the technique's band, set so that
 // generated boards spread over the whole band.
 const SCALES = {
-  nakedSingle: { cost: 1, efforts: [5, 300] },
-  hiddenSingle: { cost: 2, efforts: [100, 900] },
-  nakedPairs: { cost: 8, efforts: [300, 2000] },
-  lockedCandidates: { cost: 10, efforts: [300, 2500] },
-  hiddenPairs: { cost: 14, efforts: [700, 3500] },
-  nakedTriples: { cost: 18, efforts: [900, 4000] },
-  hiddenTriples: { cost: 24, efforts: [1200, 5000] },
-  xWing: { cost: 26, efforts: [1000, 5000] },
-  swordfish: { cost: 34, efforts: [1500, 6000] },
-  coloring: { cost: 38, efforts: [1200, 7000] },
-  xyChain: { cost: 12, efforts: [1000, 12000] },
+  nakedSingle: { cost: 1, efforts: [4, 260] },
+  hiddenSingle: { cost: 2, efforts: [90, 600] },
+  nakedPairs: { cost: 8, efforts: [280, 1100] },
+  lockedCandidates: { cost: 10, efforts: [280, 1350] },
+  hiddenPairs: { cost: 14, efforts: [560, 1950] },
+  nakedTriples: { cost: 18, efforts: [950, 2650] },
+  hiddenTriples: { cost: 24, efforts: [1300, 3000] },
+  xWing: { cost: 26, efforts: [800, 2700] },
+  swordfish: { cost: 34, efforts: [1050, 3800] },
+  coloring: { cost: 38, efforts: [1100, 4100] },
+  xyChain: { cost: 12, efforts: [1350, 8500] },
 };
 
 /** The looking that a solve takes: much in a round with many empty cells and few moves open. */

@@ -1,0 +1,14 @@
+import { findHint } from '../../engine/hints.js';
+
+export const withPlacement = (board, { cell, digit }) =>
+  board.slice(0, cell) + digit + board.slice(cell + 1);
+
+/** Each { board, steps } of a solve by hints alone. It throws if they do not reach the solution. */
+export function* hintTrail(puzzle) {
+  let board = puzzle.givens;
+  for (let hint = findHint(board, puzzle); hint !== null; hint = findHint(board, puzzle)) {
+    if (!hint.steps) throw new Error(`Cell ${hint.wrongCell} differs from the solution.`);
+    yield { board, steps: hint.steps };
+    board = withPlacement(board, hint.steps.at(-1).placement);
+  }
+}

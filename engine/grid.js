@@ -66,7 +66,7 @@ export function applyDeduction(grid, { placement, eliminations }) {
   else for (const { cell, digit } of eliminations) eliminate(grid, cell, digit);
 }
 
-/** The grid of 81 digits, 0 for an empty cell; or null if a unit repeats one. It keeps the array. */
+/** The grid of 81 digits, 0 for an empty cell; or null if a unit repeats one. Keeps the array. */
 export function gridOfDigits(digits) {
   const planes = OPEN_PLANES.slice();
   const filled = [0, 0, 0];

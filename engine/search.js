@@ -1,5 +1,5 @@
 // Trial and error, for what logic cannot say: whether a board has no solution, one or several.
-// A constraint is a cell that needs a digit (0-80), or a unit's digit that needs a cell (81 + slot).
+// A constraint is a cell in need of a digit (0-80), or a slot in need of a cell (81 + slot).
 import { sizeOf } from './candidates.js';
 import { BAND_COUNT, canHold, copyGrid, lowestCell, place, planeOf } from './grid.js';
 import { cellsFor, SLOT_COUNT, tablesOf } from './tables.js';
@@ -11,13 +11,13 @@ const CONSTRAINTS_PER_CELL = 4;
 const DEAD_END = -1;
 const NO_PAIR = -2;
 
-// Nearly every board is settled in fewer guesses than this, and those are best made without delay.
+// Choosing a guess well costs more than a few poor guesses, so it starts only after this many.
 const QUICK_GUESSES = 100;
 
 const cellCountOf = (plane) =>
   sizeOf(plane & 511) + sizeOf((plane >> 9) & 511) + sizeOf(plane >> 18);
 
-/** Any cell with two candidates. */
+/** Any cell with two candidates; or NO_PAIR; or DEAD_END if an empty cell has none. */
 function quickConstraint({ planes, emptyCount }) {
   let choice = NO_PAIR;
   let openCount = 0;

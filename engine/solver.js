@@ -1,6 +1,6 @@
 // The logic solver. Each technique is an object with:
-//   find(grid)                every deduction of its kind that changes the grid. It may take it that
-//                             the easier techniques have found nothing.
+//   find(grid)                every deduction of its kind that changes the grid. It may assume
+//                             that the easier techniques have found nothing.
 //   recheck(grid, deduction)  that pattern as it stands on another grid of the same board, or
 //                             undefined if it fails there or removes nothing. Singles have none.
 import { applyDeduction } from './grid.js';

@@ -1,5 +1,5 @@
 // Beyond singles, techniques ask about one cell or one unit at a time. These tables answer that.
-// They are worked out from the grid on demand and kept until it changes, so treat them as read-only.
+// They are worked out on demand and shared until the grid changes, so never write to them.
 import { bitOf, itemsIn } from './candidates.js';
 import { BAND_COUNT, lowestCell, planeOf } from './grid.js';
 import { CELL_COUNT, CELLS, range, UNIT_COUNT, UNITS, UNITS_OF } from './units.js';

@@ -23,6 +23,7 @@ function lossesTo(members, options) {
   return losses;
 }
 
+/** Tries every way to grow `members` to `size` from the `eligible` ones. */
 function extend(sets, view, size, eligible, members, options) {
   for (let rest = eligible; rest !== 0; rest &= rest - 1) {
     const moreOptions = options | table[lowestIndex(rest)];
@@ -32,8 +33,8 @@ function extend(sets, view, size, eligible, members, options) {
       extend(sets, view, size, rest & (rest - 1), moreMembers, moreOptions);
     } else {
       const losses = lossesTo(moreMembers, moreOptions);
-      if (losses.length > 0)
-        sets.push({ view, members: moreMembers, options: moreOptions, losses });
+      if (losses.length === 0) continue;
+      sets.push({ view, members: moreMembers, options: moreOptions, losses });
     }
   }
 }

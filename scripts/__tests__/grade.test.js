@@ -25,7 +25,7 @@ test('it grades a file named from the folder that npm was run in', () => {
   expect(grade(['boards.txt'])).toEqual({ stdout, stderr: '', status: 0 });
 });
 
-test('it takes dots, blank lines, CRLF, a byte order mark, stray spaces and no last newline', () => {
+test('it takes dots, blank lines, CRLF, a BOM, stray spaces and no last newline', () => {
   const dotted = { ...HARD, givens: HARD.givens.replaceAll('0', '.') };
   const input = `\ufeff ${EASY.givens}\t\r\n\r\n  \r\n${dotted.givens.replace(/.{9}/g, '$& ')}`;
   const stdout = lineFor(EASY) + lineFor(dotted);

@@ -70,7 +70,7 @@ function boardAtFirst(technique, { givens, rounds }) {
   return boardOf(grid);
 }
 
-/** The example that a solve offers, and its `flaws`. With none, it is just what a hint would say. */
+/** The example that a solve offers, and its `flaws`. With none, a hint would say the same. */
 function exampleIn(technique, solve) {
   const boardState = boardAtFirst(technique, solve);
   const rounds = solveInRounds(gridOf(boardState), technique);

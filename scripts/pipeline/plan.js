@@ -1,4 +1,4 @@
-// What to build. An order is { id, seed, technique, rating, givenRange }, and has a seed of its own,
+// What to build. An order is { id, seed, technique, rating, givenRange }. Each has its own seed,
 // so no board depends on another, or on which thread makes it.
 import { RATING_BANDS, TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { createRandom } from '../../engine/random.js';
@@ -97,8 +97,9 @@ const lessonOrders = () =>
 
 /** The orders of each file in data/, by the file's name. */
 export const PLAN = {
+  // First, because the slowest lesson would otherwise keep one thread going long after the rest.
+  lessons: lessonOrders(),
   daily: dailyOrders(),
   campaign: campaignOrders(),
   endless: endlessOrders(),
-  lessons: lessonOrders(),
 };

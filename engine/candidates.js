@@ -21,8 +21,8 @@ export function itemsIn(mask, items) {
 
 export const digitsOf = (mask) => itemsIn(mask, DIGITS);
 
-/** The digit in a cell of an 81-character board, or 0. */
-export const digitAt = (board, cell) => board.charCodeAt(cell) - ZERO;
+/** The digit in a cell of an 81-character board; 0 where it has a zero or a dot. */
+export const digitAt = (board, cell) => Math.max(0, board.charCodeAt(cell) - ZERO);
 
 const NO_UNIT_MASKS = UNITS.map(() => 0);
 const NO_CELL_MASKS = CELLS.map(() => 0);

@@ -4,10 +4,11 @@ import { sizeOf } from './candidates.js';
 import { BAND_COUNT, canHold, copyGrid, lowestCell, place, planeOf } from './grid.js';
 import { cellsFor, SLOT_COUNT, tablesOf } from './tables.js';
 import { visitHiddenSingles, visitNakedSingles } from './techniques/singles.js';
-import { CELL_COUNT, DIGITS } from './units.js';
+import { CELL_COUNT, DIGITS, range } from './units.js';
 
 const CONSTRAINT_COUNT = CELL_COUNT + SLOT_COUNT;
 const CONSTRAINTS_PER_CELL = 4;
+const NO_FAILURES = range(CONSTRAINT_COUNT).fill(0);
 const DEAD_END = -1;
 const NO_PAIR = -2;
 
@@ -51,8 +52,10 @@ function tightestConstraint(grid, failures) {
       constraint < CELL_COUNT ? candidates[constraint] : places[constraint - CELL_COUNT];
     if (options === 0) continue;
     openCount++;
-    const score = (1 + (failures[constraint] ?? 0)) / sizeOf(options);
-    if (score > bestScore) [tightest, bestScore] = [constraint, score];
+    const score = (1 + failures[constraint]) / sizeOf(options);
+    if (score <= bestScore) continue;
+    tightest = constraint;
+    bestScore = score;
   }
   return openCount === grid.emptyCount * CONSTRAINTS_PER_CELL ? tightest : DEAD_END;
 }
@@ -97,12 +100,12 @@ function explore(grid, search) {
     explore(trial, search);
     if (search.solutions.length === search.limit) return;
   }
-  search.failures[constraint] = (search.failures[constraint] ?? 0) + 1;
+  search.failures[constraint]++;
 }
 
 /** Up to `limit` solved grids that complete this one. It uses the grid up. */
 export function findSolutions(grid, limit) {
-  const search = { limit, solutions: [], guessCount: 0, failures: [] };
+  const search = { limit, solutions: [], guessCount: 0, failures: NO_FAILURES.slice() };
   explore(grid, search);
   return search.solutions;
 }

@@ -51,7 +51,7 @@ export function solveInRounds(grid, limit) {
     const deductions = easiestDeductions(grid, limit);
     if (deductions.length === 0) break;
     rounds.push({ technique: deductions[0].technique, deductions, emptyCount: grid.emptyCount });
-    for (const deduction of deductions) applyDeduction(grid, deduction);
+    for (let index = 0; index < deductions.length; index++) applyDeduction(grid, deductions[index]);
   }
   return rounds;
 }

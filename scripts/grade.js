@@ -9,7 +9,7 @@ import { CELL_COUNT } from '../engine/units.js';
 const USAGE = `Usage: npm run -s grade -- FILE
 Grades one board a line: 81 cells, with 0 or . for an empty one. Give - to read standard input.`;
 
-const BOARD = /^[0-9]{81}$/;
+const BOARD = /^[0-9.]{81}$/;
 const READ_FAILURES = {
   ENOENT: 'there is no such file',
   EISDIR: 'it is a folder',
@@ -22,7 +22,7 @@ function complain(message) {
 }
 
 function faultOf(cells) {
-  const stranger = cells.match(/[^0-9]/u)?.[0];
+  const stranger = cells.match(/[^0-9.]/u)?.[0];
   if (stranger === undefined) return `it has ${cells.length} cells instead of ${CELL_COUNT}`;
   if (stranger === '\0' || stranger === '\ufffd') return 'it is not UTF-8 text';
   return `${JSON.stringify(stranger)} is not a digit or a dot`;
@@ -32,12 +32,11 @@ function faultOf(cells) {
 function gradeLine(line, lineNumber) {
   const givens = line.replace(/\s/g, '');
   if (givens === '') return '';
-  const cells = givens.replaceAll('.', '0');
-  if (!BOARD.test(cells)) {
-    complain(`Line ${lineNumber} is not a board: ${faultOf(cells)}.`);
+  if (!BOARD.test(givens)) {
+    complain(`Line ${lineNumber} is not a board: ${faultOf(givens)}.`);
     return '';
   }
-  const { grade, rating } = gradeBoard(cells);
+  const { grade, rating } = gradeBoard(givens);
   return rating === null ? `${givens} ${grade}\n` : `${givens} ${grade} ${rating}\n`;
 }
 

@@ -1,6 +1,6 @@
 import { lowestDigit, lowestIndex } from '../candidates.js';
 import { BAND_COUNT, lowestCell, planeOf } from '../grid.js';
-import { UNITS_OF } from '../units.js';
+import { CELLS, UNITS_OF } from '../units.js';
 
 // The first row, column and box of a band's plane.
 const ROW = 0b111111111;
@@ -75,16 +75,20 @@ export function visitHiddenSingles(grid, visit) {
   }
 }
 
+// Singles are most of every solve, so their deductions share these lists. Never write to them.
+const NONE = [];
+const ONLY = CELLS.map((number) => [number]);
+
 const singleTechnique = (technique, visitSingles) => ({
   find(grid) {
     const found = [];
     visitSingles(grid, (_, cell, digit, unit) => {
       found.push({
         technique,
-        cells: [cell],
-        digits: [digit],
-        units: unit === undefined ? [] : [unit],
-        eliminations: [],
+        cells: ONLY[cell],
+        digits: ONLY[digit],
+        units: unit === undefined ? NONE : ONLY[unit],
+        eliminations: NONE,
         placement: { cell, digit },
       });
     });

@@ -1,0 +1,56 @@
+import { AppState } from 'react-native';
+import { device as mockDevice, resetDevice } from './device.js';
+
+resetDevice();
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  __esModule: true,
+  default: new Proxy({}, { get: (_, method) => mockDevice.disk[method] }),
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: mockDevice.languageTag }],
+  getCalendars: () => [{ timeZone: mockDevice.timeZone, firstWeekday: mockDevice.firstWeekday }],
+}));
+
+jest.mock('expo-font', () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+
+jest.mock('expo-av', () => ({
+  ...jest.requireActual('expo-av/build/Audio.types'),
+  Audio: {
+    setAudioModeAsync: async (mode) => (mockDevice.audioMode = mode),
+    Sound: { createAsync: async () => ({ sound: { replayAsync: () => mockDevice.playSound() } }) },
+  },
+}));
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics/src/Haptics.types'),
+  selectionAsync: () => mockDevice.vibrate('selection'),
+  impactAsync: (style) => mockDevice.vibrate(style),
+  notificationAsync: (type) => mockDevice.vibrate(type),
+}));
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag) => mockDevice.awakeTags.add(tag),
+  deactivateKeepAwake: async (tag) => mockDevice.awakeTags.delete(tag),
+}));
+
+AppState.addEventListener = (_, listener) => {
+  const { appStateListeners } = mockDevice;
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+};
+
+beforeEach(() => {
+  resetDevice();
+  AppState.currentState = 'active';
+  jest.useFakeTimers({ now: Date.parse('2027-01-06T12:00Z') });
+});

@@ -1,0 +1,205 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import { dailyPuzzle } from '../games/daily/schedule.js';
+import { positionOf } from '../games/sudoku/board.js';
+import { PALETTES } from '../theme/palettes.js';
+import {
+  board,
+  element,
+  enter,
+  isShown,
+  launch,
+  makeMistakes,
+  relaunch,
+  setAppState,
+  tap,
+  taughtPlayer,
+  wait,
+} from './support/app.js';
+import { device } from './support/device.js';
+
+const puzzle = dailyPuzzle('2027-01-06');
+const CELL = puzzle.givens.indexOf('0');
+const ANSWER = puzzle.solution[CELL];
+const WRONG = (ANSWER % 9) + 1;
+const { row, column } = positionOf(CELL);
+const PLACE = `Row ${row}, column ${column}`;
+
+const openDaily = async (player = taughtPlayer()) => {
+  await launch(player);
+  await tap('home-daily');
+};
+
+const cellsIn = (shade) =>
+  screen
+    .getAllByTestId(/^cell-/)
+    .filter(
+      (cell) => StyleSheet.flatten(cell.props.style).backgroundColor === PALETTES.warmLight[shade],
+    );
+
+test('three notes and nothing else are back after a kill, and can be undone', async () => {
+  await openDaily();
+  await tap('tool-notes', `cell-${CELL}`, 'key-1', 'key-5', 'key-9');
+  await relaunch();
+  await tap('home-daily');
+  expect(element(`cell-${CELL}`)).toHaveAccessibleName(`${PLACE}, notes: 1, 5, 9`);
+  await tap('tool-undo');
+  expect(element(`cell-${CELL}`)).toHaveAccessibleName(`${PLACE}, notes: 1, 5`);
+  await tap('tool-redo', `cell-${CELL}`, 'tool-erase');
+  expect(element(`cell-${CELL}`)).toHaveAccessibleName(`${PLACE}, empty`);
+});
+
+test('a screen reader hears what a cell holds, and whether a move was right', async () => {
+  await openDaily();
+  const given = puzzle.givens.search(/[1-9]/);
+  expect(element(`cell-${given}`)).toHaveAccessibleName(
+    new RegExp(`, ${puzzle.givens[given]}, given$`),
+  );
+
+  await enter(CELL, WRONG);
+  expect(element(`cell-${CELL}`)).toHaveAccessibleName(`${PLACE}, ${WRONG}, wrong`);
+  expect(element(`cell-${CELL}`)).toBeSelected();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(`${WRONG} is wrong`);
+  expect(isShown('squiggle')).toBe(true);
+
+  await enter(CELL, ANSWER);
+  expect(element(`cell-${CELL}`)).toHaveAccessibleName(`${PLACE}, ${ANSWER}`);
+  const left = 9 - board().split(ANSWER).length + 1;
+  expect(element(`key-${ANSWER}`)).toHaveAccessibleName(`${ANSWER}, ${left} left`);
+});
+
+test('highlight and guided row can each be switched, and stay so', async () => {
+  await openDaily();
+  await tap(`cell-${CELL}`);
+  expect([cellsIn('peer').length, cellsIn('guide').length]).toEqual([20, 0]);
+  await tap('tool-highlight');
+  expect(cellsIn('peer')).toHaveLength(0);
+  await tap('tool-guide');
+  await relaunch();
+  await tap('home-daily');
+  expect(cellsIn('guide')).toHaveLength(9);
+});
+
+describe('the timer', () => {
+  test('counts neither a locked phone nor a clock set back', async () => {
+    await openDaily();
+    await wait(30_000);
+    await setAppState('background');
+    await wait(5 * 60_000);
+    jest.setSystemTime(Date.now() - 3_600_000);
+    await setAppState('active');
+    expect(element('board-timer')).toHaveTextContent('00:30');
+    await relaunch();
+    expect(element('home-daily')).toHaveTextContent(/00:30/);
+  });
+
+  test('stops on pause, which hides the board, under a lesson, and off the screen', async () => {
+    await openDaily();
+    for (const [away, back] of [
+      [['tool-pause'], ['board-resume']],
+      [
+        ['tool-hint', 'hint-lesson'],
+        ['lesson-done', 'hint-close'],
+      ],
+      [['back'], ['home-daily']],
+    ]) {
+      await wait(2000);
+      await tap(...away);
+      expect(isShown('cell-0')).toBe(false);
+      await wait(50_000);
+      await tap(...back);
+    }
+    expect(element('board-timer')).toHaveTextContent('00:06');
+  });
+});
+
+test('the screen stays on over a board in play, and only there', async () => {
+  await launch(taughtPlayer());
+  expect(device.awakeTags.size).toBe(0);
+  await tap('home-daily');
+  await wait(120_000);
+  expect(device.awakeTags.size).toBe(1);
+  await tap('back');
+  expect(device.awakeTags.size).toBe(0);
+});
+
+describe('hints', () => {
+  test('point out a wrong digit first', async () => {
+    await openDaily();
+    await enter(CELL, WRONG);
+    await tap('tool-hint');
+    expect(element('hint-text')).toHaveTextContent(
+      new RegExp(`^The ${WRONG} in row ${row}, column ${column}`),
+    );
+    await tap('hint-next');
+    expect(board()).toBe(puzzle.givens);
+  });
+
+  test('go from a nudge, through the reason, to a digit that can be undone', async () => {
+    await openDaily();
+    await tap('tool-hint');
+    expect(element('hint-text')).toHaveTextContent(/^Look at/);
+    await tap('hint-next');
+    expect(element('hint-panel')).toHaveTextContent(/STEP 1 OF/);
+    expect(board()).toBe(puzzle.givens);
+    while (isShown('hint-next')) await tap('hint-next');
+
+    const placed = [...board()].flatMap((digit, cell) =>
+      digit === puzzle.givens[cell] ? [] : [cell],
+    );
+    expect(placed).toHaveLength(1);
+    expect(board()[placed[0]]).toBe(puzzle.solution[placed[0]]);
+    await tap('tool-undo');
+    expect(board()).toBe(puzzle.givens);
+  });
+});
+
+describe('sound, touch and motion', () => {
+  test('leave a podcast playing', async () => {
+    await jest.isolateModulesAsync(() => require('../services/sound.js').prepareSounds());
+    const { InterruptionModeAndroid, InterruptionModeIOS } = require('expo-av');
+    expect(device.audioMode).toMatchObject({
+      playsInSilentModeIOS: false,
+      interruptionModeIOS: InterruptionModeIOS.MixWithOthers,
+      interruptionModeAndroid: InterruptionModeAndroid.DuckOthers,
+    });
+  });
+
+  test('answer each move once, and a restored game replays none', async () => {
+    await openDaily();
+    await enter(CELL, WRONG);
+    await tap(`key-${WRONG}`, 'back', 'home-daily');
+    expect(device.playSound).toHaveBeenCalledTimes(1);
+    expect(device.vibrate.mock.calls).toEqual([['error']]);
+  });
+
+  test('can be switched off', async () => {
+    await launch(taughtPlayer());
+    await tap('home-settings', 'setting-sound', 'setting-haptics', 'back', 'home-daily');
+    await enter(CELL, ANSWER);
+    expect([device.playSound.mock.calls, device.vibrate.mock.calls]).toEqual([[], []]);
+  });
+
+  test('never block a move when they fail', async () => {
+    device.playSound.mockRejectedValue(new Error('No audio focus'));
+    device.vibrate.mockRejectedValue(new Error('No motor'));
+    await openDaily();
+    await enter(CELL, ANSWER);
+    expect([device.playSound.mock.calls.length, board()[CELL]]).toEqual([1, ANSWER]);
+  });
+
+  test('shake the grid for a mistake, unless motion is reduced', async () => {
+    const [, setReduced] = AccessibilityInfo.addEventListener.mock.calls.find(
+      ([event]) => event === 'reduceMotionChanged',
+    );
+    await openDaily();
+    const timing = jest.spyOn(Animated, 'timing');
+    await makeMistakes(puzzle, 1);
+    expect(timing).toHaveBeenCalledTimes(1);
+
+    act(() => setReduced(true));
+    await makeMistakes(puzzle, 1);
+    expect(timing).toHaveBeenCalledTimes(1);
+    act(() => setReduced(false));
+  });
+});

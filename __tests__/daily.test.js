@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+import { dailyPuzzle } from '../games/daily/schedule.js';
+import { datesEndingOn } from '../utils/dates.js';
+import {
+  board,
+  element,
+  emptyCells,
+  isShown,
+  launch,
+  relaunch,
+  sleepUntil,
+  solve,
+  tap,
+  taughtPlayer,
+  wait,
+} from './support/app.js';
+import { device } from './support/device.js';
+
+const MINUTE = 60_000;
+
+test('a first solve takes the streak from 0 to 1, and it is still 1 after a relaunch', async () => {
+  await launch();
+  await tap('home-daily', 'lesson-done');
+  await wait(65_000);
+  await solve(dailyPuzzle('2027-01-06'));
+  expect(element('result-sheet')).toHaveTextContent(/01:05.*Best time.*Naked pairs/);
+
+  await relaunch();
+  expect(element('home-streak')).toHaveTextContent('1');
+  expect(element('home-daily')).toHaveTextContent(/Solved in 01:05/);
+  expect(element('daily-countdown')).toHaveTextContent('Next puzzle in 11 h 59 min');
+});
+
+test('Home offers to continue, with the time played and the cells left', async () => {
+  await launch(
+    taughtPlayer().solvesOn('2027-01-05').at('2027-01-06').opens().thinks(252_000).fillsAllBut(31),
+  );
+  expect(element('home-daily')).toHaveTextContent(/Continue · 04:12 · 31 left/);
+  expect(element('daily-countdown')).toHaveTextContent('12 h 0 min left to keep your streak');
+  expect(element('week-2027-01-05')).toHaveAccessibleName(/Completed/);
+  expect(element('week-2027-01-06')).toHaveAccessibleName(/In progress/);
+});
+
+test.each([
+  ['left open', () => wait(2 * MINUTE)],
+  ['in the background', () => sleepUntil('2027-01-07T07:00Z')],
+])('Home turns over at midnight when %s, with the streak intact', async (_, passMidnight) => {
+  jest.setSystemTime(Date.parse('2027-01-06T23:58Z'));
+  await launch(taughtPlayer().solvesOn('2027-01-05', '2027-01-06'));
+  await passMidnight();
+  expect(screen.getByText('Thursday 7 January')).toBeOnTheScreen();
+  expect(element('home-daily')).toHaveTextContent(/Play/);
+  expect(element('home-streak')).toHaveTextContent('2');
+});
+
+test('the Board warns in the last 15 minutes, and a solve after midnight says why it did not count', async () => {
+  jest.setSystemTime(Date.parse('2027-01-10T23:44Z'));
+  await launch(taughtPlayer({ at: '2027-01-10T23:00Z' }).opens().fillsAllBut(2));
+  await tap('home-daily');
+  expect(isShown('board-warning')).toBe(false);
+  await wait(MINUTE);
+  expect(element('board-warning')).toHaveTextContent('Day ends in 15 min');
+
+  await sleepUntil('2027-01-11T00:05Z');
+  await solve(dailyPuzzle('2027-01-10'));
+  expect(element('result-verdict')).toHaveTextContent(/The day ended before you finished/);
+  await tap('result-continue');
+  expect(element('day-2027-01-10')).toHaveAccessibleName(/Completed/);
+  expect(element('day-2027-01-11')).toHaveAccessibleName(/Today/);
+});
+
+test('a flight from Tokyo to Honolulu is noticed on waking, and the streak stays 5', async () => {
+  device.timeZone = 'Asia/Tokyo';
+  jest.setSystemTime(Date.parse('2027-01-11T01:00Z'));
+  await launch(taughtPlayer().solvesOn(...datesEndingOn('2027-01-11', 5)));
+  await tap('home-daily');
+
+  device.timeZone = 'Pacific/Honolulu';
+  await sleepUntil('2027-01-11T08:00Z');
+  expect(screen.getByText('Sunday 10 January')).toBeOnTheScreen();
+  expect(element('home-streak')).toHaveTextContent('5');
+});
+
+test('a zone that the phone’s Intl does not know does not stop the app', async () => {
+  device.timeZone = 'Nowhere/Land';
+  await launch();
+  expect(isShown('home-daily')).toBe(true);
+});
+
+test('a clock set before the first puzzle is named as the trouble', async () => {
+  jest.setSystemTime(Date.parse('2020-03-01T12:00Z'));
+  await launch(taughtPlayer().solvesOn('2027-01-05'));
+  expect(element('daily-before-launch')).toHaveTextContent(/Check its date and time/);
+  expect(device.disk.writes).toEqual([]);
+});
+
+test('the calendar runs from the launch month to this one, and no future date opens', async () => {
+  jest.setSystemTime(Date.parse('2025-02-10T12:00Z'));
+  await launch(taughtPlayer());
+  await tap('home-calendar', 'day-2025-02-11');
+  expect(element('day-2025-02-11')).toBeDisabled();
+  expect(element('month-next')).toBeDisabled();
+  await tap('month-prev');
+  expect(element('month-prev')).toBeDisabled();
+  await tap('day-2025-01-01');
+  expect(board()).toBe(dailyPuzzle('2025-01-01').givens);
+});
+
+test.each([
+  [1, 'Sun'],
+  [2, 'Mon'],
+  [7, 'Sat'],
+])('where the device’s first weekday is %d, the week starts on %s', async (firstWeekday, name) => {
+  device.firstWeekday = firstWeekday;
+  await launch();
+  await tap('home-calendar');
+  const names = screen.getAllByText(/^(Sun|Mon|Sat)$/, { includeHiddenElements: true });
+  expect(names.at(-3).props.children).toBe(name);
+});
+
+test('a completed date can be viewed, and replayed without changing a record', async () => {
+  const puzzle = dailyPuzzle('2027-01-06');
+  await launch(taughtPlayer().solves());
+  const stored = new Map(device.disk.texts);
+  await tap('home-daily');
+  expect([board(), isShown('result-sheet')]).toEqual([puzzle.solution, false]);
+
+  await tap('board-replay');
+  expect(emptyCells().length).toBeGreaterThan(0);
+  await solve(puzzle);
+  expect(element('result-verdict')).toHaveTextContent(/a replay changes nothing/);
+  expect(device.disk.texts).toEqual(stored);
+});

@@ -1,0 +1,12 @@
+import { View } from 'react-native';
+import { useLocale } from '../contexts/LocaleContext.js';
+import { directionProps } from '../services/device.js';
+
+/** Lays its children out in the language's direction, or always left to right if `isFixed`. */
+const Directed = ({ isFixed, style, ...rest }) => {
+  const { direction } = useLocale();
+  const directed = directionProps(isFixed ? 'ltr' : direction);
+  return <View {...rest} {...directed} style={[directed.style, style]} />;
+};
+
+export default Directed;

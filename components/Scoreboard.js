@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../contexts/ThemeContext.js';
+import { SPACE } from '../theme/spacing.js';
+import Label from './Label.js';
+
+/** A row of `{ value, label, tone, testID }`, each a figure above its name. */
+const Scoreboard = ({ items }) => {
+  const { isLargeText } = useTheme();
+  return (
+    <View style={[styles.all, !isLargeText && styles.row]}>
+      {items.map(({ value, label, tone, testID }) => (
+        <View key={label} accessible style={!isLargeText && styles.share}>
+          <Label testID={testID} variant="heading" tone={tone} isCentered>
+            {value}
+          </Label>
+          <Label variant="small" tone="muted" isCentered>
+            {label}
+          </Label>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  all: { gap: SPACE.sm },
+  row: { flexDirection: 'row' },
+  share: { flex: 1 },
+});
+
+export default Scoreboard;

@@ -1,0 +1,70 @@
+import { memo, useEffect, useMemo, useRef } from 'react';
+import { Pressable, Text } from 'react-native';
+import { useLocale } from '../../contexts/LocaleContext.js';
+import { digitsOf } from '../../engine/candidates.js';
+import { positionOf } from '../../games/sudoku/board.js';
+import { followWithFocus, tabStopProps } from '../../services/keyboard.js';
+import { toggledProps } from '../Touchable.js';
+import Squiggle from './Squiggle.js';
+
+const contentOf = ({ digit, kind, notes, matchingNote, styles }) =>
+  digit ? (
+    <>
+      <Text testID={`value-${digit}`} allowFontScaling={false} style={styles[kind]}>
+        {digit}
+      </Text>
+      {kind === 'wrong' && <Squiggle />}
+    </>
+  ) : (
+    digitsOf(notes).map((note) => (
+      <Text
+        key={note}
+        allowFontScaling={false}
+        style={[styles[note], note === matchingNote && styles.matchingNote]}
+      >
+        {note}
+      </Text>
+    ))
+  );
+
+const Cell = ({ cell, digit, kind, notes, matchingNote, shade, isTabStop, styles, onSelect }) => {
+  const { t } = useLocale();
+  const element = useRef(null);
+  const isSelected = shade === 'selected';
+
+  // Most renders change only the shade.
+  const content = useMemo(
+    () => contentOf({ digit, kind, notes, matchingNote, styles }),
+    [digit, kind, notes, matchingNote, styles],
+  );
+  const spoken = useMemo(
+    () =>
+      t(`spoken.${notes ? 'notes' : kind}`, {
+        ...positionOf(cell),
+        a: digit,
+        notes: digitsOf(notes).join(', '),
+      }),
+    [t, cell, digit, kind, notes],
+  );
+
+  useEffect(() => {
+    if (isSelected) followWithFocus(element.current);
+  }, [isSelected]);
+
+  return (
+    <Pressable
+      ref={element}
+      testID={`cell-${cell}`}
+      role="button"
+      aria-label={spoken}
+      {...toggledProps(isSelected)}
+      {...tabStopProps(isTabStop)}
+      onPress={() => onSelect({ cell })}
+      style={[styles.cell, styles[shade]]}
+    >
+      {content}
+    </Pressable>
+  );
+};
+
+export default memo(Cell);

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { DIGITS } from '../../engine/units.js';
+import { BOLD, REGULAR } from '../../theme/type.js';
+import { keyedBy } from '../../utils/collections.js';
+import { FRAME_WIDTH } from './layout.js';
+
+const SHADES = ['surface', 'peer', 'guide', 'sameDigit'];
+
+/** One sheet for all 81 cells. Digits follow the cell's size, never the text setting. */
+export const gridStyles = (colors, cellSize) => {
+  const noteSize = (cellSize - 2) / 3;
+  const digit = { fontSize: Math.round(cellSize * 0.6), lineHeight: cellSize, textAlign: 'center' };
+  const note = {
+    position: 'absolute',
+    width: noteSize,
+    height: noteSize,
+    lineHeight: noteSize,
+    fontSize: noteSize * 0.86,
+    fontFamily: REGULAR,
+    textAlign: 'center',
+    color: colors.note,
+  };
+
+  return StyleSheet.create({
+    grid: { padding: FRAME_WIDTH, userSelect: 'none' },
+    row: { flexDirection: 'row' },
+    lines: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
+    cell: { width: cellSize, height: cellSize },
+    ...keyedBy(SHADES, (shade) => ({ backgroundColor: colors[shade] })),
+    // The ring tells the selection from the other tints with no colour.
+    selected: { backgroundColor: colors.selected, boxShadow: `inset 0 0 0 2px ${colors.accent}` },
+    given: { ...digit, fontFamily: BOLD, color: colors.ink },
+    entry: { ...digit, fontFamily: REGULAR, color: colors.entry },
+    wrong: { ...digit, fontFamily: REGULAR, color: colors.wrong },
+    ...keyedBy(DIGITS, (each) => ({
+      ...note,
+      top: 1 + Math.floor((each - 1) / 3) * noteSize,
+      start: 1 + ((each - 1) % 3) * noteSize,
+    })),
+    matchingNote: { fontFamily: BOLD, borderRadius: 3, backgroundColor: colors.sameDigit },
+  });
+};

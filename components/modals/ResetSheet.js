@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { useLocale } from '../../contexts/LocaleContext.js';
+import { useActions } from '../../contexts/ProgressContext.js';
+import { useTheme } from '../../contexts/ThemeContext.js';
+import { themedStyles } from '../../hooks/themedStyles.js';
+import { RADIUS, SPACE } from '../../theme/spacing.js';
+import { isSameWord } from '../../utils/text.js';
+import Button from '../Button.js';
+import Label from '../Label.js';
+import Sheet from './Sheet.js';
+
+const ResetSheet = ({ onClose }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const { text, colors } = useTheme();
+  const { resetProgress } = useActions();
+  const [typed, setTyped] = useState('');
+  const word = t('settings.resetWord');
+  const prompt = t('settings.resetPrompt', { word });
+
+  const reset = () => {
+    resetProgress();
+    onClose();
+    navigation.popToTop();
+  };
+
+  return (
+    <Sheet testID="reset-sheet" title={t('settings.reset')} onClose={onClose}>
+      <Label tone="muted">{t('settings.resetBody')}</Label>
+      <Label variant="strong">{prompt}</Label>
+      <TextInput
+        testID="reset-word"
+        aria-label={prompt}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        allowFontScaling={false}
+        keyboardAppearance={colors.isDark ? 'dark' : 'light'}
+        style={[text.body, styles.input]}
+      />
+      <Button
+        testID="reset-confirm"
+        isPrimary
+        isDanger
+        label={t('settings.reset')}
+        disabled={!isSameWord(typed, word)}
+        onPress={reset}
+      />
+      <Button label={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+};
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    padding: SPACE.md,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.frame,
+    color: colors.ink,
+  },
+}));
+
+export default ResetSheet;

@@ -1,0 +1,35 @@
+import { createContext, useContext, useLayoutEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { dressPage, useDeviceTextScale } from '../services/device.js';
+import { PALETTES, themeInForce } from '../theme/palettes.js';
+import { LARGE_TEXT_SCALE, MAX_TEXT_SCALE, textStyles } from '../theme/type.js';
+import { useLocale } from './LocaleContext.js';
+import { useIsPremium } from './PremiumContext.js';
+import { useSaved } from './ProgressContext.js';
+
+const ThemeContext = createContext(null);
+
+/** `{ name, colors, text, textScale, isLargeText }` */
+export const useTheme = () => useContext(ThemeContext);
+
+export const ThemeProvider = ({ children }) => {
+  const name = themeInForce(useSaved('settings').theme, useIsPremium());
+  const { language, direction, usesSystemFont } = useLocale();
+  const textScale = Math.min(useDeviceTextScale(), MAX_TEXT_SCALE);
+  const colors = PALETTES[name];
+
+  useLayoutEffect(() => dressPage({ language, direction, colors }), [language, direction, colors]);
+
+  const theme = useMemo(
+    () => ({
+      name,
+      colors,
+      text: StyleSheet.create(textStyles(textScale, usesSystemFont)),
+      textScale,
+      isLargeText: textScale >= LARGE_TEXT_SCALE,
+    }),
+    [name, colors, textScale, usesSystemFont],
+  );
+
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+};

@@ -1,0 +1,105 @@
+import { expect } from '@playwright/test';
+import { dailyPuzzle } from '../games/daily/schedule.js';
+import { appOn, taughtPlayer, test } from './support/app.js';
+
+const puzzle = dailyPuzzle('2027-01-06');
+const CELL = puzzle.givens.indexOf('0');
+
+test('a whole daily played by touch earns a streak that outlives a reload', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await expect(app.element('home-streak')).toHaveText('0');
+  await app.tap('home-daily', 'lesson-done');
+  await app.solve(puzzle);
+  await expect(app.element('result-streak')).toHaveText('1');
+  await page.reload();
+  await expect(app.element('home-streak')).toHaveText('1');
+});
+
+for (const [day, date] of Object.entries({ Saturday: '2027-01-02', Sunday: '2027-01-03' })) {
+  test(`hints alone finish a ${day}`, async ({ app }) => {
+    await app.launch({ player: taughtPlayer(), at: `${date}T12:00Z` });
+    await app.tap('home-daily');
+    while ((await app.board()).includes('0')) {
+      await app.tap('tool-hint', 'hint-next');
+      while (await app.element('hint-next').count()) await app.tap('hint-next');
+    }
+    expect(await app.board()).toBe(dailyPuzzle(date).solution);
+    await expect(app.element('result-streak')).toHaveText('1');
+  });
+}
+
+test('ten instant taps with no pause between them all register', async ({ app, page }) => {
+  await app.launch({ player: taughtPlayer() });
+  await app.tap('home-daily', 'tool-notes');
+  const targets = [`cell-${CELL}`, ...[1, 2, 3, 4, 5, 6, 7, 8, 9].map((digit) => `key-${digit}`)];
+  const boxes = await Promise.all(targets.map((id) => app.element(id).boundingBox()));
+  for (const { x, y } of boxes) await page.touchscreen.tap(x + 15, y + 15);
+  await expect(app.element(`cell-${CELL}`)).toHaveText('123456789');
+
+  const placeOfNine = () => app.element(`cell-${CELL}`).getByText('9').boundingBox();
+  const before = await placeOfNine();
+  await app.tap('key-5');
+  expect(await placeOfNine()).toEqual(before);
+});
+
+test('a keyboard can select, enter, erase, note, undo and redo', async ({ app, page }) => {
+  await app.launch({ player: taughtPlayer() });
+  await app.tap('home-daily', `cell-${CELL + 9}`);
+  const cell = app.element(`cell-${CELL}`);
+  const answer = puzzle.solution[CELL];
+  for (const [keys, text] of [
+    [['ArrowUp', answer], answer],
+    [['Backspace'], ''],
+    [['N', '2', '7'], '27'],
+    [['Control+z'], '2'],
+    [['Control+Shift+z'], '27'],
+  ]) {
+    for (const key of keys) await page.keyboard.press(key);
+    await expect(cell).toHaveText(text);
+  }
+  await expect(cell).toBeFocused();
+});
+
+test('a lesson’s cards turn with a swipe', async ({ app, page }) => {
+  await app.launch();
+  await app.tap('home-learn');
+  await page.mouse.move(300, 250);
+  await page.mouse.down();
+  await page.mouse.move(100, 250, { steps: 8 });
+  await page.mouse.up();
+  await expect(app.element('lesson-position')).toHaveText('CARD 2 OF 6');
+});
+
+test('a solve in one tab reaches another, which cannot then undo it', async ({
+  app,
+  context,
+  url,
+}) => {
+  await app.launch({ player: taughtPlayer().opens().fillsAllBut(1) });
+  const other = appOn(await context.newPage(), url);
+  await other.launch();
+  await other.tap('home-daily');
+  await other.solve(puzzle);
+  await expect(app.element('home-streak')).toHaveText('1');
+});
+
+for (const [width, height] of [
+  [320, 568],
+  [390, 844],
+  [820, 1180],
+  [1280, 720],
+]) {
+  test(`the whole Board is in view at ${width}×${height}`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height });
+    await app.launch({ player: taughtPlayer() });
+    await app.tap('home-daily');
+    for (const id of ['back', 'cell-0', 'cell-80', 'key-9', 'tool-hint', 'tool-guide']) {
+      await expect(app.element(id)).toBeInViewport({ ratio: 1 });
+    }
+    await app.tap('tool-hint', 'hint-next');
+    await expect(app.element('hint-next')).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -1,0 +1,59 @@
+// The web export in a browser, in a player's words.
+import { test as base } from '@playwright/test';
+import { TECHNIQUE_IDS } from '../../engine/ladder.js';
+import { Player } from '../../games/__tests__/support/player.js';
+import { NOTHING_SAVED } from '../../games/progress/saved.js';
+import { serve } from '../../scripts/serve.js';
+import { changesBetween } from '../../services/storage/format.js';
+
+export const taughtPlayer = (settings) =>
+  new Player().does('changeSettings', { changes: { seenLessons: TECHNIQUE_IDS, ...settings } });
+
+export const appOn = (page, url) => {
+  // Covered screens stay in the page, hidden.
+  const element = (testID) => page.getByTestId(testID).filter({ visible: true });
+  const tap = async (...testIDs) => {
+    for (const testID of testIDs) await element(testID).tap();
+  };
+  const board = () =>
+    page
+      .getByTestId(/^cell-/)
+      .evaluateAll((cells) =>
+        cells
+          .map((cell) => cell.querySelector('[data-testid^="value-"]')?.textContent ?? 0)
+          .join(''),
+      );
+
+  const launch = async ({ player, at = '2027-01-06T12:00Z', textScale } = {}) => {
+    await page.clock.setSystemTime(at);
+    await page.addInitScript(
+      ({ entries, fontSize }) => {
+        if (!localStorage.length) entries.forEach((entry) => localStorage.setItem(...entry));
+        // As the browser's font size setting does.
+        document.addEventListener('readystatechange', () => {
+          document.documentElement.style.fontSize = fontSize;
+        });
+      },
+      {
+        entries: changesBetween(NOTHING_SAVED, player?.saved ?? NOTHING_SAVED),
+        fontSize: `${100 * (textScale ?? 1)}%`,
+      },
+    );
+    await page.goto(url);
+    await element('home-daily').waitFor();
+  };
+
+  const solve = async ({ solution }) => {
+    await element('cell-0').waitFor();
+    for (const [cell, digit] of [...(await board())].entries()) {
+      if (digit !== solution[cell]) await tap(`cell-${cell}`, `key-${solution[cell]}`);
+    }
+  };
+
+  return { element, tap, board, launch, solve };
+};
+
+export const test = base.extend({
+  url: [async ({ browserName: _ }, provide) => provide(await serve('dist')), { scope: 'worker' }],
+  app: ({ page, url }, provide) => provide(appOn(page, url)),
+});

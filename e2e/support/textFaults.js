@@ -1,0 +1,57 @@
+/** Runs in the page. Names each visible text that is cut off or lies over another. */
+export const findTextFaults = () => {
+  const SLACK = 1.5;
+  const scope =
+    document.querySelector('[role="dialog"], [aria-modal]') ?? document.getElementById('root');
+  const scrolls = (element, axis) =>
+    /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`]);
+  const faults = [];
+  const lines = [];
+
+  const walker = document.createTreeWalker(scope, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    const text = node.textContent.trim();
+    const holder = node.parentElement;
+    if (!text || holder.closest('svg, [data-testid^="cell-"]')) continue;
+    const range = document.createRange();
+    range.selectNodeContents(node);
+    const halfLine = parseFloat(getComputedStyle(holder).fontSize) * 0.4;
+
+    for (const { left, right, top, bottom, width } of range.getClientRects()) {
+      if (width < 2 * SLACK) continue;
+      // The letters' own band: a font's box is taller than its line.
+      const middle = (top + bottom) / 2;
+      const line = { node, text, left, right, top: middle - halfLine, bottom: middle + halfLine };
+      const free = { X: false, Y: false };
+      for (let box = holder.parentElement; box; box = box.parentElement) {
+        if (
+          box.matches('[role="button"], [role="radio"]') ||
+          getComputedStyle(box).overflow !== 'visible'
+        ) {
+          const edge = box.getBoundingClientRect();
+          free.X ||= scrolls(box, 'X');
+          free.Y ||= scrolls(box, 'Y');
+          if (free.X || free.Y) line.scroller ??= box;
+          const outX = left < edge.left - SLACK || right > edge.right + SLACK;
+          const outY = line.top < edge.top - SLACK || line.bottom > edge.bottom + SLACK;
+          if ((outX && !free.X) || (outY && !free.Y)) faults.push(`cut off: ${text}`);
+        }
+        if (getComputedStyle(box).position === 'fixed') break;
+      }
+      lines.push(line);
+    }
+  }
+
+  const overlap = (a, b) =>
+    Math.min(a.right, b.right) - Math.max(a.left, b.left) > SLACK &&
+    Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > SLACK;
+  for (const [index, a] of lines.entries()) {
+    for (const b of lines.slice(index + 1)) {
+      if (a.node !== b.node && a.scroller === b.scroller && overlap(a, b)) {
+        faults.push(`overlap: ${a.text} / ${b.text}`);
+      }
+    }
+  }
+  return [...new Set(faults)];
+};

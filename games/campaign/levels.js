@@ -1,0 +1,23 @@
+// `levels` holds a LevelProgress by ref, for each level with a finished attempt.
+import { LEVEL_REFS, levelBefore } from './packs.js';
+
+export const FREE_MISTAKE_LIMIT = 3;
+
+const UNTRIED = { solved: false, bestTimeMs: null, attempts: 0 };
+
+export const progressOf = (levels, ref) => levels[ref] ?? UNTRIED;
+
+export const solvedCount = (levels, refs) => refs.filter((ref) => levels[ref]?.solved).length;
+
+export const isReached = (levels, ref) => {
+  const before = levelBefore(ref);
+  return !before || progressOf(levels, before).solved;
+};
+
+/** Undefined once the campaign is complete. */
+export const firstUnsolved = (levels) => LEVEL_REFS.find((ref) => !levels[ref]?.solved);
+
+export const countAttempt = (levels, ref, changes) => {
+  const progress = progressOf(levels, ref);
+  return { ...levels, [ref]: { ...progress, ...changes, attempts: progress.attempts + 1 } };
+};

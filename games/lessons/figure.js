@@ -1,0 +1,110 @@
+// A deduction as a picture, shared by hints and lessons. A figure has
+//   board      the digits on the grid
+//   shades     by cell, the name of a theme colour
+//   marks      the candidates to draw: { cell, digit, look }, where look is plain, circle,
+//              square, struck (by this step) or gone (by an earlier one)
+//   links      lines between candidates: { from, to, digit, isArrow }
+//   focus      the pattern's cells, for a screen reader
+import { candidatesOf, digitsOf } from '../../engine/candidates.js';
+import { CELL_COUNT, UNITS, UNITS_OF } from '../../engine/units.js';
+import { keyedBy, range } from '../../utils/collections.js';
+import { digitAt } from '../sudoku/board.js';
+import { whereToLook } from './explanation.js';
+
+const ALL_CELLS = range(CELL_COUNT);
+const SINGLE_DIGIT_PATTERNS = ['lockedCandidates', 'xWing', 'swordfish', 'coloring'];
+
+const shade = (cells, colour) => keyedBy(cells, () => colour);
+const cellsOf = (units) => units.flatMap((unit) => UNITS[unit]);
+
+export const plainFigure = (board, shades = {}) => ({
+  board,
+  shades,
+  marks: [],
+  links: [],
+  focus: [],
+});
+
+export const unitFigure = (board, unit) => plainFigure(board, shade(UNITS[unit], 'peer'));
+
+/** Only the candidates that the argument speaks of: the rest would bury it. */
+const relevantCandidates = ({ technique, cells, digits, units, eliminations }, board) => {
+  const isOneDigit = SINGLE_DIGIT_PATTERNS.includes(technique) || technique === 'hiddenSingle';
+  const scope = SINGLE_DIGIT_PATTERNS.includes(technique)
+    ? ALL_CELLS
+    : [...new Set([...cellsOf(units), ...cells, ...eliminations.map(({ cell }) => cell)])];
+  const masks = candidatesOf(board);
+  return scope.flatMap((cell) =>
+    digitsOf(masks[cell])
+      .filter((digit) => !isOneDigit || digit === digits[0])
+      .map((digit) => ({ cell, digit })),
+  );
+};
+
+/** Circles are true together, and squares are true together. */
+const patternLook = ({ technique, cells, digits, colors, links }, { cell, digit }) => {
+  if (!cells.includes(cell)) return 'plain';
+  if (technique === 'coloring') return colors[0].includes(cell) ? 'circle' : 'square';
+  if (technique === 'xyChain') {
+    const forced = links[cells.indexOf(cell)]?.digit ?? digits[0];
+    return digit === forced ? 'circle' : 'square';
+  }
+  return digits.includes(digit) ? 'circle' : 'plain';
+};
+
+const patternShades = ({ technique, cells, digits, units, colors }, board) => {
+  if (technique === 'coloring') {
+    return { ...shade(colors[0], 'sameDigit'), ...shade(colors[1], 'selected') };
+  }
+  const around = technique === 'nakedSingle' ? UNITS_OF[cells[0]] : units;
+  const blockers = ALL_CELLS.filter(
+    (cell) => technique === 'hiddenSingle' && digitAt(board, cell) === digits[0],
+  );
+  return {
+    ...shade(cellsOf(around), 'peer'),
+    ...shade(blockers, 'selected'),
+    ...shade(cells, 'sameDigit'),
+  };
+};
+
+/** `deduction.candidates`, where a hint gives them, are what its earlier steps have left. */
+export const patternFigure = (board, deduction) => {
+  const { technique, candidates = candidatesOf(board), links = [] } = deduction;
+  const lookOf = (mark) =>
+    digitsOf(candidates[mark.cell]).includes(mark.digit) ? patternLook(deduction, mark) : 'gone';
+  return {
+    board,
+    shades: patternShades(deduction, board),
+    marks: relevantCandidates(deduction, board).map((mark) => ({ ...mark, look: lookOf(mark) })),
+    links: links.map((link) => ({ ...link, isArrow: technique === 'xyChain' })),
+    focus: deduction.cells,
+  };
+};
+
+export const resultFigure = (board, deduction) => {
+  const figure = patternFigure(board, deduction);
+  const isStruck = (mark) =>
+    deduction.eliminations.some(({ cell, digit }) => cell === mark.cell && digit === mark.digit);
+  return {
+    ...figure,
+    marks: figure.marks.map((mark) => (isStruck(mark) ? { ...mark, look: 'struck' } : mark)),
+  };
+};
+
+/** The place to look, shaded. Singles need no candidates; the rest cannot be seen without. */
+export const nudgeFigure = (board, deduction) => {
+  const { unit, cell, digit } = whereToLook(deduction);
+  const shades = {
+    ...shade(UNITS[unit] ?? [], 'peer'),
+    ...shade(
+      ALL_CELLS.filter((each) => each === cell || digitAt(board, each) === digit),
+      'sameDigit',
+    ),
+  };
+  const marks = candidatesOf(board).flatMap((mask, each) =>
+    digitsOf(deduction.placement ? 0 : mask)
+      .filter((candidate) => !digit || candidate === digit)
+      .map((candidate) => ({ cell: each, digit: candidate, look: 'plain' })),
+  );
+  return { ...plainFigure(board, shades), marks };
+};

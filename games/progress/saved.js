@@ -1,0 +1,31 @@
+import { NO_STREAK } from '../daily/streak.js';
+import { NO_RUN } from '../endless/stages.js';
+import { NO_ENTITLEMENT } from '../premium/entitlement.js';
+import { NO_PROFILE } from '../stats/profile.js';
+import { NO_TOTALS } from '../stats/totals.js';
+
+/** Everything that outlives a launch, as it is on a fresh install. */
+export const NOTHING_SAVED = {
+  settings: {
+    theme: 'warmLight',
+    sound: true,
+    haptics: true,
+    autoRemoveNotes: true,
+    highlight: true,
+    guide: false,
+    language: null,
+    seenLessons: [],
+  },
+  games: {},
+  dailies: {},
+  streak: NO_STREAK,
+  badges: [],
+  levels: {},
+  endless: NO_RUN,
+  log: {},
+  totals: NO_TOTALS,
+  profile: NO_PROFILE,
+  entitlement: NO_ENTITLEMENT,
+};
+
+export const KEPT_ON_RESET = ['endless', 'entitlement'];

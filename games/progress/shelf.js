@@ -1,0 +1,29 @@
+// The unfinished games, by ref.
+import { puzzleOf } from '../modes.js';
+import { digitAt } from '../sudoku/board.js';
+
+export const BOARDS_WITH_UNDO = 8;
+
+const hasHistory = ({ history, undone }) => history.length + undone.length > 0;
+
+/** Makes room for one more board's undo history. Older boards keep their digits and notes. */
+export const trimHistories = (games, openedRef) => {
+  const stale = Object.values(games)
+    .filter((game) => game.ref !== openedRef && hasHistory(game))
+    .sort((a, b) => Date.parse(b.playedAt) - Date.parse(a.playedAt))
+    .slice(BOARDS_WITH_UNDO - 1);
+  if (!stale.length) return games;
+  const trimmed = stale.map((game) => [game.ref, { ...game, history: [], undone: [] }]);
+  return { ...games, ...Object.fromEntries(trimmed) };
+};
+
+/** The saved game, unless it is of another puzzle: an endless ref outlives its run. */
+export const unfinishedGame = (saved, ref) => {
+  const game = saved.games[ref];
+  if (!game) return undefined;
+  const { givens } = puzzleOf(ref, saved);
+  const fits = [...givens].every(
+    (given, cell) => !digitAt(givens, cell) || given === game.cells[cell],
+  );
+  return fits ? game : undefined;
+};

@@ -1,0 +1,73 @@
+// All-time sums, kept in step with the log so that no screen has to read years of it.
+import { millisecondsInMinute } from 'date-fns/constants';
+import { TECHNIQUE_IDS } from '../../engine/ladder.js';
+import { keyedBy } from '../../utils/collections.js';
+import { PACKS, TIERS, packOf } from '../campaign/packs.js';
+import { MODES } from '../modes.js';
+
+/** Where each band of the time distribution starts, in minutes. */
+export const TIME_BANDS = [0, 5, 10, 20];
+
+export const NO_TOTALS = {
+  modes: keyedBy(MODES, () => ({ solved: 0, timeMs: 0, bestTimeMs: null, mistakes: 0 })),
+  techniques: keyedBy(TECHNIQUE_IDS, () => ({ solved: 0, failed: 0, abandoned: 0 })),
+  tiers: keyedBy(TIERS, () => TIME_BANDS.map(() => 0)),
+};
+
+/** A hinted solve sets no best time. */
+export const bestTimeAfter = (bestTimeMs, { timeMs, hintsUsed }) =>
+  hintsUsed ? bestTimeMs : Math.min(bestTimeMs ?? Infinity, timeMs);
+
+const tierOf = ({ mode, ref, hardestTechnique }) =>
+  mode === 'campaign'
+    ? packOf(ref).tier
+    : PACKS.find(({ techniqueId }) => techniqueId === hardestTechnique).tier;
+
+/** `ending` is a finished game's state: solved, failed or abandoned. */
+export const countEnding = (totals, technique, ending) => {
+  const endings = totals.techniques[technique];
+  return {
+    ...totals,
+    techniques: {
+      ...totals.techniques,
+      [technique]: { ...endings, [ending]: endings[ending] + 1 },
+    },
+  };
+};
+
+export const countSolve = (totals, solve) => {
+  const { solved, timeMs, bestTimeMs, mistakes } = totals.modes[solve.mode];
+  const tier = tierOf(solve);
+  const band = TIME_BANDS.filter((from) => solve.timeMs >= from * millisecondsInMinute).length - 1;
+  return {
+    ...countEnding(totals, solve.hardestTechnique, 'solved'),
+    modes: {
+      ...totals.modes,
+      [solve.mode]: {
+        solved: solved + 1,
+        timeMs: timeMs + solve.timeMs,
+        bestTimeMs: bestTimeAfter(bestTimeMs, solve),
+        mistakes: mistakes + solve.mistakes,
+      },
+    },
+    tiers: {
+      ...totals.tiers,
+      [tier]: totals.tiers[tier].map((count, index) => (index === band ? count + 1 : count)),
+    },
+  };
+};
+
+/** From 0 to 1, for each technique that the player has met. */
+export const successRates = ({ techniques }) =>
+  TECHNIQUE_IDS.flatMap((technique) => {
+    const { solved, failed, abandoned } = techniques[technique];
+    const ended = solved + failed + abandoned;
+    return ended ? [{ technique, rate: solved / ended }] : [];
+  });
+
+/** Mistakes per solve, for each mode that has a solve. */
+export const mistakeRates = ({ modes }) =>
+  MODES.filter((mode) => modes[mode].solved).map((mode) => ({
+    mode,
+    rate: modes[mode].mistakes / modes[mode].solved,
+  }));

@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useActions } from '../contexts/ProgressContext.js';
+import { SESSION_ACTIONS } from '../games/reducer.js';
+import { createStopwatch } from '../services/clock.js';
+import { keepScreenOn } from '../services/keepAwake.js';
+import { onBoardKey } from '../services/keyboard.js';
+import { keyedBy } from '../utils/collections.js';
+import useIsForeground from './useIsForeground.js';
+
+/**
+ * Runs one game: its stopwatch, and the session's inputs, each stamped with the time played.
+ * `isHeld` stops it for a reason of the screen's own, such as a sheet.
+ */
+const usePlay = ({ game, isPaused }, isHeld) => {
+  const actions = useActions();
+  const [stopwatch] = useState(() => createStopwatch(game.elapsedMs));
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const isRunning = game.state === 'active' && isFocused && isForeground && !isPaused && !isHeld;
+
+  const play = useMemo(
+    () =>
+      keyedBy(
+        SESSION_ACTIONS,
+        (type) => (details) => actions[type]({ ...details, elapsedMs: stopwatch.read() }),
+      ),
+    [actions, stopwatch],
+  );
+
+  useLayoutEffect(() => {
+    if (!isRunning) return undefined;
+    stopwatch.start();
+    return () => {
+      stopwatch.stop();
+      actions.noteTime({ gameId: game.id, elapsedMs: stopwatch.read() });
+    };
+  }, [isRunning, stopwatch, actions, game.id]);
+
+  useEffect(() => (isRunning ? keepScreenOn() : undefined), [isRunning]);
+
+  useEffect(
+    () => (isRunning ? onBoardKey((input, details) => play[input](details)) : undefined),
+    [isRunning, play],
+  );
+
+  return { play, stopwatch, isRunning };
+};
+
+export default usePlay;

@@ -1,0 +1,50 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* Each theme's page colour, for the moment before the app has loaded. */
+      html {
+        background: #fbf5ea;
+      }
+      html[data-theme='calmDark'] {
+        background: #14181f;
+      }
+      html[data-theme='paper'] {
+        background: #ffffff;
+      }
+      html[data-theme='meadow'] {
+        background: #f0f6ec;
+      }
+      html[data-theme='twilight'] {
+        background: #1e1530;
+      }
+    </style>
+    <script>
+      try {
+        document.documentElement.dataset.theme = JSON.parse(
+          localStorage.getItem('sudoku/settings'),
+        ).data.theme;
+      } catch {
+        // No settings can be read, so the theme is the default.
+      }
+    </script>
+  </head>
+  <body>
+    <div id="root" role="main"></div>
+  </body>
+</html>

@@ -1,0 +1,78 @@
+import Button from '../components/Button.js';
+import Card from '../components/Card.js';
+import Label from '../components/Label.js';
+import Page from '../components/Page.js';
+import Scoreboard from '../components/Scoreboard.js';
+import TitleBar from '../components/TitleBar.js';
+import { useLocale } from '../contexts/LocaleContext.js';
+import { useIsPremium } from '../contexts/PremiumContext.js';
+import { useActions, useSaved } from '../contexts/ProgressContext.js';
+import { stagePuzzle, stageRef, startRun } from '../games/endless/stages.js';
+import useOpenBoard from '../hooks/useOpenBoard.js';
+
+const EndlessScreen = () => {
+  const { t } = useLocale();
+  const endless = useSaved('endless');
+  const games = useSaved('games');
+  const actions = useActions();
+  const openBoard = useOpenBoard();
+  const isPremium = useIsPremium();
+
+  // The run as it is, or as Start would begin it.
+  const run = startRun(endless);
+  const ref = stageRef(run.currentDepth);
+  const { hardestTechnique, rating } = stagePuzzle(run.currentDepth, run);
+
+  const play = () => {
+    actions.startRun();
+    openBoard(ref);
+  };
+
+  const retry = () => {
+    actions.abandonStage();
+    openBoard(ref);
+  };
+
+  const scores = [
+    { testID: 'endless-depth', value: run.currentDepth, label: t('endless.currentDepth') },
+    {
+      testID: 'endless-best',
+      value: endless.bestDepth,
+      label: t('endless.bestDepth'),
+      tone: 'violet',
+    },
+  ];
+
+  return (
+    <Page header={<TitleBar title={t('modes.endless')} />}>
+      <Card>
+        <Scoreboard items={scores} />
+        <Label variant="small" tone="muted" isCentered>
+          {t('common.grade', { technique: t(`techniques.${hardestTechnique}`), rating })}
+        </Label>
+        <Button
+          testID="endless-play"
+          isPrimary
+          icon="play"
+          label={t(endless.runActive ? 'common.continue' : 'endless.start')}
+          onPress={play}
+        />
+        {endless.runActive && games[ref] && (
+          <Button testID="endless-retry" label={t('endless.retry')} onPress={retry} />
+        )}
+        {endless.runActive && (
+          <Button
+            testID="endless-end"
+            isDanger
+            label={t('endless.end')}
+            onPress={() => actions.endRun()}
+          />
+        )}
+      </Card>
+      <Label tone="muted">{t('endless.intro')}</Label>
+      {!isPremium && <Label tone="muted">{t('endless.freeLimit')}</Label>}
+    </Page>
+  );
+};
+
+export default EndlessScreen;

@@ -1,0 +1,6 @@
+// Playing by keyboard is for the web.
+export const onBoardKey = () => () => {};
+
+export const followWithFocus = () => {};
+
+export const tabStopProps = () => null;

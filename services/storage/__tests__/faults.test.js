@@ -1,0 +1,187 @@
+import { NOTHING_SAVED } from '../../../games/progress/saved.js';
+import { FORMAT_VERSION, JOURNAL_KEY, placeOf } from '../format.js';
+import { PARTS } from '../schemas.js';
+import { memoryDisk } from './support/disk.js';
+import { entriesOf, launch, relaunch, seasonedPlayer } from './support/launch.js';
+
+const HEALTHY = new Map(entriesOf(seasonedPlayer().saved));
+const KEYS = [...HEALTHY.keys()];
+
+const stamped = (data, version = FORMAT_VERSION) => JSON.stringify({ version, data });
+
+const DAMAGE = {
+  truncated: (text) => text.slice(0, text.length / 2),
+  empty: () => '',
+  null: () => 'null',
+  'an array': () => '[]',
+  'of the wrong shape': () => stamped({ '2027-01-01': 'yes', cells: 81 }),
+  'a list of the wrong shape': () => stamped([[1]]),
+  'from a newer format': (text) => stamped(JSON.parse(text).data, FORMAT_VERSION + 1),
+};
+
+const failsFirst = (times) => () => times-- > 0;
+
+test('the tests have a record of every part', () => {
+  expect(new Set(KEYS.map((key) => placeOf(key).part))).toEqual(new Set(Object.keys(PARTS)));
+});
+
+describe.each(Object.entries(DAMAGE))('a record that is %s', (_, damage) => {
+  test.each(KEYS)('under %s costs no other progress and is never overwritten', async (key) => {
+    const damaged = damage(HEALTHY.get(key));
+    const disk = memoryDisk([...HEALTHY, [key, damaged]]);
+    const { player, save } = await launch(disk);
+
+    const { part } = placeOf(key);
+    const { saved: whole } = (await relaunch(memoryDisk(HEALTHY))).player;
+    const others = Object.keys(PARTS).filter((each) => each !== part && each !== 'log');
+    for (const other of others) expect(player.saved[other]).toEqual(whole[other]);
+    for (const other of KEYS.filter((each) => each !== key)) {
+      expect(disk.texts.get(other)).toBe(HEALTHY.get(other));
+    }
+    expect([player.streak, player.saved.streak.best]).toEqual([5, 5]);
+
+    player
+      .solves()
+      .solves('p1-l2')
+      .does('changeSettings', { changes: { sound: false } });
+    expect(await save()).toBe(true);
+    expect([...disk.texts.values()]).toContain(damaged);
+    expect((await relaunch(disk)).player.streak).toBe(6);
+  });
+
+  test('in the journal is set aside before the journal is used', async () => {
+    const damaged = damage(stamped([]));
+    const disk = memoryDisk([...HEALTHY, [JOURNAL_KEY, damaged]]);
+    const { player, save } = await launch(disk);
+    player.solves();
+    await save();
+    expect([...disk.texts.values()]).toContain(damaged);
+    expect((await relaunch(disk)).player.streak).toBe(6);
+  });
+});
+
+test.each(['dailies/2026-02', 'dailies/2027-01', 'levels', 'totals', 'streak'])(
+  'a damaged %s is made again from the other records',
+  async (name) => {
+    const key = `sudoku/${name}`;
+    const disk = memoryDisk([...HEALTHY, [key, 'null']]);
+    await launch(disk);
+    expect(disk.texts.get(key)).toBe(HEALTHY.get(key));
+  },
+);
+
+test('a damaged best depth and a damaged badge come back too', async () => {
+  const disk = memoryDisk([...HEALTHY, ['sudoku/endless', '{'], ['sudoku/badges', '{']]);
+  const { saved } = (await launch(disk)).player;
+  expect([saved.endless.bestDepth, saved.badges[0].month]).toEqual([3, '2026-02']);
+});
+
+describe('a failed read', () => {
+  test('is tried once more', async () => {
+    const disk = memoryDisk(HEALTHY);
+    disk.failsRead = failsFirst(1);
+    const { player, vault } = await launch(disk);
+    expect([vault.isWhollyRead, player.streak]).toEqual([true, 5]);
+  });
+
+  test('of everything lets play go on in memory, and writes nothing', async () => {
+    const disk = memoryDisk(HEALTHY);
+    disk.failsRead = () => true;
+    const { player, vault, save } = await launch(disk);
+    expect([vault.isWhollyRead, player.solves().streak, await save()]).toEqual([false, 1, false]);
+    expect(disk.writes).toEqual([]);
+  });
+
+  test.each(KEYS)('of %s leaves it untouched, and the day’s solve still counts', async (key) => {
+    const disk = memoryDisk(HEALTHY);
+    disk.failsRead = (each) => each === key;
+    const { player, vault, save } = await launch(disk);
+    // A launch has no need to read so old a month of the log.
+    expect(vault.isWhollyRead).toBe(key === 'sudoku/log/2026-03');
+
+    player
+      .solves()
+      .solves('p1-l2')
+      .does('changeSettings', { changes: { sound: false } });
+    await save();
+    expect(disk.texts.get(key)).toBe(HEALTHY.get(key));
+    const { player: back } = await relaunch(disk);
+    expect([back.streak, back.saved.streak.best]).toEqual([6, 6]);
+  });
+});
+
+describe('a failed write', () => {
+  test('is retried once', async () => {
+    const disk = memoryDisk();
+    const { player, save } = await launch(disk);
+    disk.failsWrite = jest.fn(() => true);
+    player.opens().errs();
+    expect(await save()).toBe(false);
+    expect(disk.failsWrite).toHaveBeenCalledTimes(2);
+
+    disk.failsWrite = failsFirst(1);
+    player.does('undo');
+    expect(await save()).toBe(true);
+  });
+
+  test('of a solve goes with the next save, whatever that is of', async () => {
+    const disk = memoryDisk(HEALTHY);
+    const { player, save } = await launch(disk);
+    disk.failsWrite = (key) => key === 'sudoku/streak';
+    player.solves();
+    expect(await save()).toBe(false);
+
+    disk.failsWrite = () => false;
+    player.opens('p1-l2').does('undo');
+    expect(await save()).toBe(true);
+    expect(disk.texts.has(JOURNAL_KEY)).toBe(false);
+    expect((await relaunch(disk)).player.saved.streak.current).toBe(6);
+  });
+});
+
+test('writes land in order, though an early one is slow', async () => {
+  const disk = memoryDisk();
+  const { setItem } = disk;
+  let delay = 30;
+  disk.setItem = async (key, text) => {
+    await new Promise((resolve) => setTimeout(resolve, Math.max(0, (delay -= 10))));
+    return setItem(key, text);
+  };
+  const { player, save } = await launch(disk);
+  const saves = [];
+  for (const cell of player.opens().openCells.slice(0, 5)) {
+    player.enters(cell);
+    saves.push(save());
+    await new Promise(setImmediate);
+  }
+  await Promise.all(saves);
+  expect((await relaunch(disk)).player.opens().game).toEqual(player.game);
+});
+
+test('a reset clears every key but the endless depth and the purchase', async () => {
+  const others = [
+    ['sudoku/games/p1-l9', '{'],
+    ['sudoku/aside/1/sudoku/streak', '{'],
+  ];
+  const disk = memoryDisk([...HEALTHY, ...others, ['teststore/ledger', '[]']]);
+  const { player, vault, save } = await launch(disk);
+  const { endless, entitlement } = player.saved;
+  vault.dropLeftovers();
+  player.does('resetProgress');
+  await save();
+  expect([...disk.texts.keys()].sort()).toEqual([
+    'sudoku/endless',
+    'sudoku/entitlement',
+    'teststore/ledger',
+  ]);
+  expect((await relaunch(disk)).player.saved).toEqual({ ...NOTHING_SAVED, endless, entitlement });
+});
+
+test.each(['1970-01-01', '2020-06-01', '2027-01-05', '2040-01-01'])(
+  'opening the app with the clock at %s writes nothing',
+  async (date) => {
+    const disk = memoryDisk(HEALTHY);
+    await launch(disk, `${date}T12:00Z`);
+    expect(disk.writes).toEqual([]);
+  },
+);

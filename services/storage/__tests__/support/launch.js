@@ -1,0 +1,33 @@
+import { Player } from '../../../../games/__tests__/support/player.js';
+import { NOTHING_SAVED } from '../../../../games/progress/saved.js';
+import { changesBetween } from '../../format.js';
+import { openVault } from '../../vault.js';
+import { memoryDisk } from './disk.js';
+
+/** The keys and texts that hold this progress. */
+export const entriesOf = (saved) => changesBetween(NOTHING_SAVED, saved);
+
+export const diskWith = (saved) => memoryDisk(entriesOf(saved));
+
+/** Starts the app on this disk. As in the app, the progress that was read is saved at once. */
+export const launch = async (disk, at = '2027-01-06T12:00Z') => {
+  const vault = await openVault(disk, new Player({ at }));
+  const player = new Player({ saved: vault.latest(), at });
+  const save = () => vault.save(player.saved);
+  await save();
+  return { player, vault, save };
+};
+
+/** Starts it again on what reached the disk, with nothing failing. */
+export const relaunch = (disk, at) => launch(memoryDisk(disk.texts), at);
+
+/** Something under every key, with a streak of 5 up to yesterday. */
+export const seasonedPlayer = () => {
+  const player = new Player().buysPremium().does('changeSettings', { changes: { theme: 'paper' } });
+  for (let day = 1; day <= 28; day++) {
+    player.at('2026-03-01T12:00Z').solvesQuickly(`2026-02-${String(day).padStart(2, '0')}`);
+  }
+  player.solvesOn('2027-01-01', '2027-01-02', '2027-01-03', '2027-01-04', '2027-01-05');
+  player.solvesQuickly('p1-l1').passesStages(2).opens('p1-l2').fillsAllBut(30).does('fillNotes');
+  return player.at('2027-01-06T12:00Z');
+};

@@ -1,0 +1,7 @@
+export const withOneRetry = async (attempt) => {
+  try {
+    return await attempt();
+  } catch {
+    return attempt();
+  }
+};

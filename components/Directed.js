@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useLocale } from '../contexts/LocaleContext.js';
-import { directionProps } from '../services/device.js';
+import { directionProps } from '../services/device';
 
 /** Lays its children out in the language's direction, or always left to right if `isFixed`. */
 const Directed = ({ isFixed, style, ...rest }) => {

@@ -3,7 +3,7 @@ import { useLocale } from '../contexts/LocaleContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 
 // A phone mirrors `left` in a right-to-left layout; a browser does not.
-const START = Platform.OS === 'web' ? 'start' : 'left';
+const START = { ltr: 'left', rtl: Platform.OS === 'web' ? 'right' : 'left' };
 
 const resized = ({ fontSize, lineHeight }, size) => ({
   fontSize: size,
@@ -27,7 +27,7 @@ const Label = ({
   const { language, direction } = useLocale();
   const look = {
     color: colors[tone],
-    textAlign: isCentered ? 'center' : START,
+    textAlign: isCentered ? 'center' : START[direction],
     writingDirection: direction,
     flexShrink: 1,
     maxWidth: '100%',

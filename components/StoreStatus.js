@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useLocale } from '../contexts/LocaleContext.js';
-import { announce } from '../services/announcer.js';
+import { announce } from '../services/announcer';
 import Label from './Label.js';
 
 /** How the last request to the store went. */

@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { chooseLanguage } from '../locales/languages.js';
 import { createTranslator } from '../locales/translator.js';
-import { deviceLanguageTags } from '../services/device.js';
+import { deviceLanguageTags } from '../services/device';
 import { useClock } from './ClockContext.js';
 import { useSaved } from './ProgressContext.js';
 

@@ -1,6 +1,6 @@
 import { createContext, useContext, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { dressPage, useDeviceTextScale } from '../services/device.js';
+import { dressPage, useDeviceTextScale } from '../services/device';
 import { PALETTES, themeInForce } from '../theme/palettes.js';
 import { LARGE_TEXT_SCALE, MAX_TEXT_SCALE, textStyles } from '../theme/type.js';
 import { useLocale } from './LocaleContext.js';

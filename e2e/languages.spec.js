@@ -34,6 +34,7 @@ test('in Arabic the way back is on the right, and the top-left cell is the first
     ['back', 'cell-0', 'cell-8'].map((id) => app.element(id).boundingBox()),
   );
   expect(back.x).toBeGreaterThan(160);
+  await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
   expect(first.x).toBeLessThan(last.x);
   await page.touchscreen.tap(20, first.y + 10);
   await expect(app.element('cell-0')).toHaveAttribute('aria-pressed', 'true');

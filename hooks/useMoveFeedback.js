@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useLocale } from '../contexts/LocaleContext.js';
 import { useSaved } from '../contexts/ProgressContext.js';
-import { announce } from '../services/announcer.js';
+import { announce } from '../services/announcer';
 import { pulse } from '../services/haptics.js';
 import { playSound } from '../services/sound.js';
 

@@ -4,7 +4,7 @@ import { useActions } from '../contexts/ProgressContext.js';
 import { SESSION_ACTIONS } from '../games/reducer.js';
 import { createStopwatch } from '../services/clock.js';
 import { keepScreenOn } from '../services/keepAwake.js';
-import { onBoardKey } from '../services/keyboard.js';
+import { onBoardKey } from '../services/keyboard';
 import { keyedBy } from '../utils/collections.js';
 import useIsForeground from './useIsForeground.js';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useCallback, useEffect, useState } from 'react';
 import { readClock } from '../services/clock.js';
-import { onSaveElsewhere } from '../services/storage/otherWindows.js';
+import { onSaveElsewhere } from '../services/storage/otherWindows';
 import { openVault } from '../services/storage/vault.js';
 
 /** The vault once it is open, a count of its openings, and a way to open it again. */

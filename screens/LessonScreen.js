@@ -14,7 +14,7 @@ import { useActions } from '../contexts/ProgressContext.js';
 import { lessonCards } from '../games/lessons/cards.js';
 import useSafeWindow from '../hooks/useSafeWindow.js';
 import useSwipe from '../hooks/useSwipe.js';
-import { announce } from '../services/announcer.js';
+import { announce } from '../services/announcer';
 import { SPACE } from '../theme/spacing.js';
 
 const FIGURE_SIZE = { min: 240, max: 480 };

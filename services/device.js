@@ -1,3 +1,4 @@
+// Import this with no extension, or the bundler will not take its .web.js twin for the web.
 import { getCalendars, getLocales } from 'expo-localization';
 import { I18nManager, useWindowDimensions } from 'react-native';
 

@@ -1,3 +1,4 @@
+// Import this with no extension, or the bundler will not take its .web.js twin for the web.
 // Playing by keyboard is for the web.
 export const onBoardKey = () => () => {};
 

@@ -3,7 +3,7 @@ import { Pressable, Text } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { digitsOf } from '../../engine/candidates.js';
 import { positionOf } from '../../games/sudoku/board.js';
-import { followWithFocus, tabStopProps } from '../../services/keyboard.js';
+import { followWithFocus, tabStopProps } from '../../services/keyboard';
 import { toggledProps } from '../Touchable.js';
 import Squiggle from './Squiggle.js';
 

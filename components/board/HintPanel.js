@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
-import { announce } from '../../services/announcer.js';
+import { announce } from '../../services/announcer';
 import { SPACE } from '../../theme/spacing.js';
 import Button from '../Button.js';
 import Card from '../Card.js';

@@ -4,7 +4,7 @@ import { useToday } from '../../contexts/ClockContext.js';
 import { isPlayableDate } from '../../games/daily/schedule.js';
 import useDayStatus from '../../hooks/useDayStatus.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
-import { firstWeekday } from '../../services/device.js';
+import { firstWeekday } from '../../services/device';
 import { range } from '../../utils/collections.js';
 import { weeksOfMonth } from '../../utils/dates.js';
 import Day from './Day.js';

@@ -69,6 +69,9 @@ export default [
       ],
     },
   },
-  { files: ['scripts/**', 'e2e/**', '*.config.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['scripts/**', 'bench/**', 'e2e/**', '*.config.js'],
+    languageOptions: { globals: globals.node },
+  },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];

@@ -30,6 +30,7 @@ const Label = ({
     textAlign: isCentered ? 'center' : START[direction],
     writingDirection: direction,
     flexShrink: 1,
+    minWidth: 0,
     maxWidth: '100%',
     ...(text[variant].fontSize > maxSize && resized(text[variant], maxSize)),
   };

@@ -95,7 +95,7 @@ const Board = ({ session }) => {
 };
 
 const styles = StyleSheet.create({
-  page: { padding: 0, paddingTop: 0, paddingBottom: SPACE.sm, gap: 0 },
+  page: { padding: 0, paddingTop: 0, paddingBottom: SPACE.xs, gap: 0 },
   column: { flexGrow: 1, alignSelf: 'center', gap: SPACE.sm },
 });
 

@@ -9,7 +9,7 @@ const MAX_KEY_HEIGHT = 68;
 const SQUARE_PAD_KEY_HEIGHT = 48;
 
 // The title bar, the badges, the toggles and the gaps between all parts.
-const CHROME_HEIGHT = 52 + 44 + TOUCH_TARGET + 4 * SPACE.sm;
+const CHROME_HEIGHT = 52 + 44 + TOUCH_TARGET + 3 * SPACE.sm + SPACE.xs;
 
 const padHeight = (rows, keyHeight) => rows * keyHeight + (rows - 1) * SPACE.sm;
 

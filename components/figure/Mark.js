@@ -6,7 +6,7 @@ import Glyph from './Glyph.js';
 const INKS = { plain: 'note', circle: 'onFill', square: 'onFill', struck: 'wrong', gone: 'note' };
 
 /** One candidate. Each look has its own shape, so none depends on colour. */
-const Mark = ({ cell, digit, look }) => {
+const Mark = ({ cell, digit, look, wasCircle }) => {
   const { colors } = useTheme();
   const { x, y } = markCentre(cell, digit);
   const ink = colors[INKS[look]];
@@ -18,7 +18,7 @@ const Mark = ({ cell, digit, look }) => {
       {look === 'square' && (
         <Rect x={x - 6} y={y - 6} width={12} height={12} rx={1} fill={colors.accent} />
       )}
-      {look === 'struck' && <Circle cx={x} cy={y} r={R} fill={colors.surface} stroke={ink} />}
+      {wasCircle && <Circle cx={x} cy={y} r={R} fill={colors.surface} stroke={ink} />}
       <Glyph x={x} y={y} size={11} color={ink} isBold={isBold}>
         {digit}
       </Glyph>

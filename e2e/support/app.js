@@ -54,6 +54,6 @@ export const appOn = (page, url) => {
 };
 
 export const test = base.extend({
-  url: [async ({ browserName: _ }, provide) => provide(await serve('dist')), { scope: 'worker' }],
+  url: [async ({}, provide) => provide(await serve('dist')), { scope: 'worker' }],
   app: ({ page, url }, provide) => provide(appOn(page, url)),
 });

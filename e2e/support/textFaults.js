@@ -14,11 +14,16 @@ export const findTextFaults = () => {
     const text = node.textContent.trim();
     const holder = node.parentElement;
     if (!text || holder.closest('svg, [data-testid^="cell-"]')) continue;
-    const range = document.createRange();
-    range.selectNodeContents(node);
+    // Word by word, since a space may hang past the end of its line.
+    const boxes = [...node.textContent.matchAll(/\S+/g)].flatMap(({ 0: word, index }) => {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return [...range.getClientRects()];
+    });
     const halfLine = parseFloat(getComputedStyle(holder).fontSize) * 0.4;
 
-    for (const { left, right, top, bottom, width } of range.getClientRects()) {
+    for (const { left, right, top, bottom, width } of boxes) {
       if (width < 2 * SLACK) continue;
       // The letters' own band: a font's box is taller than its line.
       const middle = (top + bottom) / 2;

@@ -87,7 +87,9 @@ export const resultFigure = (board, deduction) => {
     deduction.eliminations.some(({ cell, digit }) => cell === mark.cell && digit === mark.digit);
   return {
     ...figure,
-    marks: figure.marks.map((mark) => (isStruck(mark) ? { ...mark, look: 'struck' } : mark)),
+    marks: figure.marks.map((mark) =>
+      isStruck(mark) ? { ...mark, look: 'struck', wasCircle: mark.look === 'circle' } : mark,
+    ),
   };
 };
 

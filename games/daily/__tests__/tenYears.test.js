@@ -1,5 +1,5 @@
 // Ten years of random play, beside a model that is the spec's own rule and shares no code.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Player } from '../../__tests__/support/player.js';
 
 const HOUR = 3_600_000;

@@ -49,7 +49,7 @@ test('a deduction is told in this board’s digits and units', () => {
   );
   expect(
     sentencesOf({ technique: 'xWing', cells: [10], digits: [4], units: [10, 15, 1, 7] }),
-  ).toMatch(/^In columns 2 and 7, 4 fits only in rows 2 and 8\./);
+  ).toMatch(/^In columns 2 and 7, the digit 4 fits only in rows 2 and 8\./);
 });
 
 test('every hint of the campaign has its words, strikes what it eliminates and circles only the possible', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Player } from '../../../games/__tests__/support/player.js';
 import { memoryDisk } from './support/disk.js';
 import { launch } from './support/launch.js';

@@ -1,4 +1,5 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useSaved } from '../../contexts/ProgressContext.js';
 import { SPACE } from '../../theme/spacing.js';
@@ -7,14 +8,16 @@ import Icon from '../Icon.js';
 import Label from '../Label.js';
 import Touchable from '../Touchable.js';
 
+// Enough to overflow the widest column. Years of badges wait until the strip is scrolled.
+const FIRST_BADGES = 8;
+
 /** The last earned comes first. A badge leads to its month. */
 const BadgeStrip = ({ onShow }) => {
   const { t, monthAndYear } = useLocale();
-  const months = useSaved('badges')
-    .map(({ month }) => month)
-    .reverse();
+  const badges = useSaved('badges');
+  const [isScrolled, setIsScrolled] = useState(false);
 
-  if (!months.length) {
+  if (!badges.length) {
     return (
       <Label variant="small" tone="muted">
         {t('calendar.noBadges')}
@@ -22,28 +25,28 @@ const BadgeStrip = ({ onShow }) => {
     );
   }
 
-  const renderBadge = ({ item: month }) => (
-    <Card isFlush>
-      <Touchable testID={`badge-${month}`} onPress={() => onShow(month)} style={styles.badge}>
-        <Icon name="medal" size={36} tone="streak" />
-        <Label variant="small" tone="muted">
-          {monthAndYear(month)}
-        </Label>
-      </Touchable>
-    </Card>
-  );
-
   return (
-    <FlatList
+    <ScrollView
       testID="badge-strip"
       horizontal
-      data={months}
-      keyExtractor={(month) => month}
-      renderItem={renderBadge}
-      initialNumToRender={6}
-      windowSize={5}
+      scrollEventThrottle={100}
+      onScroll={() => setIsScrolled(true)}
       contentContainerStyle={styles.strip}
-    />
+    >
+      {badges
+        .slice(isScrolled ? 0 : -FIRST_BADGES)
+        .reverse()
+        .map(({ month }) => (
+          <Card key={month} isFlush>
+            <Touchable testID={`badge-${month}`} onPress={() => onShow(month)} style={styles.badge}>
+              <Icon name="medal" size={36} tone="streak" />
+              <Label variant="small" tone="muted">
+                {monthAndYear(month)}
+              </Label>
+            </Touchable>
+          </Card>
+        ))}
+    </ScrollView>
   );
 };
 

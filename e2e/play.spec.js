@@ -73,13 +73,9 @@ test('a lesson’s cards turn with a swipe', async ({ app, page }) => {
   await expect(app.element('lesson-position')).toHaveText('CARD 2 OF 6');
 });
 
-test('a solve in one tab reaches another, which cannot then undo it', async ({
-  app,
-  context,
-  url,
-}) => {
+test('a solve in one tab reaches another, which cannot then undo it', async ({ app, context }) => {
   await app.launch({ player: taughtPlayer().opens().fillsAllBut(1) });
-  const other = appOn(await context.newPage(), url);
+  const other = appOn(await context.newPage(), app.url);
   await other.launch();
   await other.tap('home-daily');
   await other.solve(puzzle);

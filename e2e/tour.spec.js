@@ -7,11 +7,10 @@ test('a full tour works with the network cut, asks only for its own files and lo
   app,
   page,
   context,
-  url,
 }) => {
   const foreign = [];
   const errors = [];
-  page.on('request', (request) => request.url().startsWith(url) || foreign.push(request.url()));
+  page.on('request', (request) => request.url().startsWith(app.url) || foreign.push(request.url()));
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
   page.on('pageerror', (error) => errors.push(error.message));
 

@@ -50,10 +50,9 @@ export const appOn = (page, url) => {
     }
   };
 
-  return { element, tap, board, launch, solve };
+  return { url, element, tap, board, launch, solve };
 };
 
 export const test = base.extend({
-  url: [async ({}, provide) => provide(await serve('dist')), { scope: 'worker' }],
-  app: ({ page, url }, provide) => provide(appOn(page, url)),
+  app: async ({ page }, provide) => provide(appOn(page, await serve('dist'))),
 });

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import { CELLS, PEERS, columnOf, rowOf } from '../engine/units.js';
 import { dailyPuzzle } from '../games/daily/schedule.js';
 import { positionOf } from '../games/sudoku/board.js';
 import { PALETTES } from '../theme/palettes.js';
@@ -30,12 +31,22 @@ const openDaily = async (player = taughtPlayer()) => {
   await tap('home-daily');
 };
 
-const cellsIn = (shade) =>
-  screen
-    .getAllByTestId(/^cell-/)
-    .filter(
-      (cell) => StyleSheet.flatten(cell.props.style).backgroundColor === PALETTES.warmLight[shade],
-    );
+/** The cells whose topmost tint is of that colour. */
+const cellsIn = (shade) => {
+  const styleOf = ({ props }) => StyleSheet.flatten(props.style);
+  const size = styleOf(element('cell-0')).width;
+  const tints = screen.queryAllByTestId('tint').map(styleOf);
+  const colourAt = (x, y) =>
+    tints.findLast(
+      ({ start, top, width, height }) =>
+        x > start && x < start + width && y > top && y < top + height,
+    )?.backgroundColor;
+  return CELLS.filter(
+    (cell) =>
+      colourAt((columnOf(cell) + 0.5) * size, (rowOf(cell) + 0.5) * size) ===
+      PALETTES.warmLight[shade],
+  );
+};
 
 test('three notes and nothing else are back after a kill, and can be undone', async () => {
   await openDaily();
@@ -71,7 +82,9 @@ test('a screen reader hears what a cell holds, and whether a move was right', as
 test('highlight and guided row can each be switched, and stay so', async () => {
   await openDaily();
   await tap(`cell-${CELL}`);
-  expect([cellsIn('peer').length, cellsIn('guide').length]).toEqual([20, 0]);
+  expect(cellsIn('selected')).toEqual([CELL]);
+  expect(new Set(cellsIn('peer'))).toEqual(new Set(PEERS[CELL]));
+  expect(cellsIn('guide')).toHaveLength(0);
   await tap('tool-highlight');
   expect(cellsIn('peer')).toHaveLength(0);
   await tap('tool-guide');

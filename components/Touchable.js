@@ -1,17 +1,14 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../theme/spacing.js';
+import TapArea from './TapArea';
 
 /** Everything that can be tapped outside the grid: big enough for a thumb, and shows the press. */
 const Touchable = ({ role = 'button', style, disabled, ...rest }) => (
-  <Pressable
+  <TapArea
+    dims
     role={role}
     disabled={disabled}
-    style={({ pressed }) => [
-      styles.target,
-      style,
-      pressed && styles.pressed,
-      disabled && styles.disabled,
-    ]}
+    style={[styles.target, style, disabled && styles.disabled]}
     {...rest}
   />
 );
@@ -24,7 +21,6 @@ export const toggledProps = (isOn) => ({
 
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, userSelect: 'none' },
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });
 

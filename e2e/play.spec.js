@@ -63,6 +63,31 @@ test('a keyboard can select, enter, erase, note, undo and redo', async ({ app, p
   await expect(cell).toBeFocused();
 });
 
+test('a keyboard can press a button, a switch and a radio', async ({ app }) => {
+  await app.launch();
+  await app.element('home-settings').press('Enter');
+  await app.element('setting-sound').press('Space');
+  await expect(app.element('setting-sound')).not.toBeChecked();
+  await app.element('theme-calmDark').press('Enter');
+  await expect(app.element('theme-calmDark')).toBeChecked();
+});
+
+test('a key dims while it is held, and a disabled tool does not answer', async ({ app, page }) => {
+  await app.launch({ player: taughtPlayer() });
+  await app.tap('home-daily', `cell-${CELL}`);
+  await app.element('key-1').hover();
+  await page.mouse.down();
+  await expect(app.element('key-1')).toHaveCSS('opacity', '0.6');
+  await page.mouse.up();
+  await expect(app.element('key-1')).toHaveCSS('opacity', '1');
+
+  await app.tap('tool-pause');
+  await expect(app.element('tool-undo')).toBeDisabled();
+  await app.element('tool-undo').tap({ force: true });
+  await app.tap('board-resume');
+  await expect(app.element(`cell-${CELL}`)).toHaveText('1');
+});
+
 test('a lesson’s cards turn with a swipe', async ({ app, page }) => {
   await app.launch();
   await app.tap('home-learn');

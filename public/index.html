@@ -17,6 +17,9 @@
       #root {
         display: flex;
       }
+      [data-dims]:active {
+        opacity: 0.6;
+      }
       /* Each theme's page colour, for the moment before the app has loaded. */
       html {
         background: #fbf5ea;

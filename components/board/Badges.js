@@ -4,7 +4,7 @@ import { useIsPremium } from '../../contexts/PremiumContext.js';
 import { mistakeLimitOf } from '../../games/modes.js';
 import Row from '../Row.js';
 import Badge from './Badge.js';
-import TimeBadge from './TimeBadge.js';
+import TimePlayed from './TimePlayed.js';
 
 const Badges = ({ mode, mistakes, hasFailed, technique, stopwatch, isRunning }) => {
   const { t } = useLocale();
@@ -31,7 +31,11 @@ const Badges = ({ mode, mistakes, hasFailed, technique, stopwatch, isRunning }) 
         caption={t('board.technique')}
         label={t(`techniques.${technique}`)}
       />
-      <TimeBadge stopwatch={stopwatch} isRunning={isRunning} />
+      <Badge
+        testID="board-timer"
+        caption={t('board.time')}
+        label={<TimePlayed stopwatch={stopwatch} isRunning={isRunning} />}
+      />
     </Row>
   );
 };

@@ -1,9 +1,10 @@
 import { memo, useEffect, useMemo, useRef } from 'react';
-import { Pressable, Text } from 'react-native';
+import { Text } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { digitsOf } from '../../engine/candidates.js';
 import { positionOf } from '../../games/sudoku/board.js';
 import { followWithFocus, tabStopProps } from '../../services/keyboard';
+import TapArea from '../TapArea';
 import { toggledProps } from '../Touchable.js';
 import Squiggle from './Squiggle.js';
 
@@ -27,12 +28,21 @@ const contentOf = ({ digit, kind, notes, matchingNote, styles }) =>
     ))
   );
 
-const Cell = ({ cell, digit, kind, notes, matchingNote, shade, isTabStop, styles, onSelect }) => {
+const Cell = ({
+  cell,
+  digit,
+  kind,
+  notes,
+  matchingNote,
+  isSelected,
+  isTabStop,
+  styles,
+  onSelect,
+}) => {
   const { t } = useLocale();
   const element = useRef(null);
-  const isSelected = shade === 'selected';
 
-  // Most renders change only the shade.
+  // Most renders change only the selection.
   const content = useMemo(
     () => contentOf({ digit, kind, notes, matchingNote, styles }),
     [digit, kind, notes, matchingNote, styles],
@@ -52,7 +62,7 @@ const Cell = ({ cell, digit, kind, notes, matchingNote, shade, isTabStop, styles
   }, [isSelected]);
 
   return (
-    <Pressable
+    <TapArea
       ref={element}
       testID={`cell-${cell}`}
       role="button"
@@ -60,10 +70,10 @@ const Cell = ({ cell, digit, kind, notes, matchingNote, shade, isTabStop, styles
       {...toggledProps(isSelected)}
       {...tabStopProps(isTabStop)}
       onPress={() => onSelect({ cell })}
-      style={[styles.cell, styles[shade]]}
+      style={styles.cell}
     >
       {content}
-    </Pressable>
+    </TapArea>
   );
 };
 

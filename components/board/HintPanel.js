@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import useHintPage from '../../hooks/useHintPage.js';
 import { announce } from '../../services/announcer';
 import { SPACE } from '../../theme/spacing.js';
 import Button from '../Button.js';
@@ -11,7 +12,8 @@ import Label from '../Label.js';
 import Row from '../Row.js';
 
 /** Takes the pad's place and no more, so the grid never moves and neither does the Next button. */
-const HintPanel = ({ page, play, isTight }) => {
+const HintPanel = ({ play, isTight }) => {
+  const page = useHintPage();
   const navigation = useNavigation();
   const { t } = useLocale();
   const { isLargeText } = useTheme();

@@ -4,8 +4,6 @@ import { BOLD, REGULAR } from '../../theme/type.js';
 import { keyedBy } from '../../utils/collections.js';
 import { FRAME_WIDTH } from './layout.js';
 
-const SHADES = ['surface', 'peer', 'guide', 'sameDigit'];
-
 /** One sheet for all 81 cells. Digits follow the cell's size, never the text setting. */
 export const gridStyles = (colors, cellSize) => {
   const noteSize = (cellSize - 2) / 3;
@@ -22,13 +20,15 @@ export const gridStyles = (colors, cellSize) => {
   };
 
   return StyleSheet.create({
-    grid: { padding: FRAME_WIDTH, userSelect: 'none' },
-    row: { flexDirection: 'row' },
+    grid: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      padding: FRAME_WIDTH,
+      backgroundColor: colors.surface,
+      userSelect: 'none',
+    },
     lines: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
     cell: { width: cellSize, height: cellSize },
-    ...keyedBy(SHADES, (shade) => ({ backgroundColor: colors[shade] })),
-    // The ring tells the selection from the other tints with no colour.
-    selected: { backgroundColor: colors.selected, boxShadow: `inset 0 0 0 2px ${colors.accent}` },
     given: { ...digit, fontFamily: BOLD, color: colors.ink },
     entry: { ...digit, fontFamily: REGULAR, color: colors.entry },
     wrong: { ...digit, fontFamily: REGULAR, color: colors.wrong },

@@ -1,4 +1,5 @@
 // Sizes the Board to its window, so that at ordinary text sizes it never scrolls.
+import { columnOf, rowOf } from '../../engine/units.js';
 import { COLUMN_WIDTH, SPACE, TOUCH_TARGET } from '../../theme/spacing.js';
 
 export const FRAME_WIDTH = 2;
@@ -35,5 +36,16 @@ export const boardLayout = ({ width, height, isLargeText }) => {
     isFolded,
     keyHeight,
     columnWidth: Math.min(fullWidth, Math.max(gridSize, ROOMY_GRID)),
+  };
+};
+
+/** Lays a view over a rectangle of cells, given in reading order. */
+export const coverOf = (cells, cellSize) => {
+  const [first, last] = [cells[0], cells.at(-1)];
+  return {
+    top: FRAME_WIDTH + rowOf(first) * cellSize,
+    start: FRAME_WIDTH + columnOf(first) * cellSize,
+    width: (columnOf(last) - columnOf(first) + 1) * cellSize,
+    height: (rowOf(last) - rowOf(first) + 1) * cellSize,
   };
 };

@@ -1,20 +1,25 @@
-import { CELL_COUNT, PEERS, UNITS } from '../../engine/units.js';
+import { CELLS, UNITS, UNITS_OF } from '../../engine/units.js';
 import { digitAt, guidedUnit } from './board.js';
 
-/** Each cell's background, as the name of a theme colour. Later rules paint over earlier ones. */
-export const shadesOf = (board, selected, { highlight, guide }) => {
-  const shades = Array(CELL_COUNT).fill('surface');
-  const paint = (cells, shade) => cells.forEach((cell) => (shades[cell] = shade));
-  const isHighlighting = highlight && selected !== null;
+/** The digit to light up wherever it stands or is noted, or 0. */
+export const highlightedDigit = (board, selected, { highlight }) =>
+  highlight && selected !== null ? digitAt(board, selected) : 0;
 
-  if (isHighlighting) paint(PEERS[selected], 'peer');
-  if (guide) paint(UNITS[guidedUnit(board)] ?? [], 'guide');
-  if (isHighlighting && digitAt(board, selected)) {
-    paint(
-      [...shades.keys()].filter((cell) => board[cell] === board[selected]),
-      'sameDigit',
-    );
-  }
-  if (selected !== null) paint([selected], 'selected');
-  return shades;
+/**
+ * The tints under the digits, bottom first. Each is `{ shade, cells }`: the name of a theme colour,
+ * and one unit or one cell, so always a rectangle.
+ */
+export const shadingOf = (board, selected, settings) => {
+  const chosen = selected === null ? [] : [selected];
+  const digit = highlightedDigit(board, selected, settings);
+  const peerUnits = settings.highlight ? chosen.flatMap((cell) => UNITS_OF[cell]) : [];
+  const guide = settings.guide ? guidedUnit(board) : null;
+  const alike = digit ? CELLS.filter((cell) => digitAt(board, cell) === digit) : [];
+
+  return [
+    ...peerUnits.map((unit) => ({ shade: 'peer', cells: UNITS[unit] })),
+    ...(guide === null ? [] : [{ shade: 'guide', cells: UNITS[guide] }]),
+    ...alike.map((cell) => ({ shade: 'sameDigit', cells: [cell] })),
+    ...chosen.map((cell) => ({ shade: 'selected', cells: [cell] })),
+  ];
 };

@@ -1,11 +1,17 @@
 import { PEERS, UNITS } from '../../../engine/units.js';
 import { dailyPuzzle } from '../../daily/schedule.js';
 import { guidedUnit, stepFrom } from '../board.js';
-import { shadesOf } from '../shading.js';
+import { shadingOf } from '../shading.js';
 
 const { solution } = dailyPuzzle('2027-01-06');
 const withGaps = (...gaps) =>
   [...solution].map((digit, cell) => (gaps.includes(cell) ? 0 : digit)).join('');
+const shadesOf = (...state) => {
+  const shades = Array(81).fill('surface');
+  for (const { shade, cells } of shadingOf(...state))
+    for (const cell of cells) shades[cell] = shade;
+  return shades;
+};
 const cellsShaded = (shades, shade) => [...shades.keys()].filter((cell) => shades[cell] === shade);
 
 test('the guided unit is the nearest to full: rows, then columns, then boxes, lowest first', () => {

@@ -1,11 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useLocale } from '../../contexts/LocaleContext.js';
 import { clockText } from '../../utils/durations.js';
-import Badge from './Badge.js';
 
-/** Owns its tick, so that a second passing renders nothing else. */
-const TimeBadge = ({ stopwatch, isRunning }) => {
-  const { t } = useLocale();
+/** Bare text that owns its tick, so that a second passing renders nothing else. */
+const TimePlayed = ({ stopwatch, isRunning }) => {
   const [elapsedMs, setElapsedMs] = useState(stopwatch.read);
 
   useEffect(() => {
@@ -19,7 +16,7 @@ const TimeBadge = ({ stopwatch, isRunning }) => {
     return () => clearTimeout(timer);
   }, [stopwatch, isRunning]);
 
-  return <Badge testID="board-timer" caption={t('board.time')} label={clockText(elapsedMs)} />;
+  return clockText(elapsedMs);
 };
 
-export default TimeBadge;
+export default TimePlayed;

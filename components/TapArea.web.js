@@ -1,0 +1,28 @@
+// The web's Pressable renders again for each of hover, focus and press. Here the browser does that
+// work alone: public/index.html dims what is pressed.
+import { StyleSheet, View } from 'react-native';
+
+const PRESSING_KEYS = ['Enter', ' '];
+
+// As a browser does for a button, but not for a radio or a switch.
+const clickOnKey = (event) => {
+  if (!PRESSING_KEYS.includes(event.key)) return;
+  event.preventDefault();
+  event.currentTarget.click();
+};
+
+const TapArea = ({ role, dims, disabled, onPress, style, ...rest }) => (
+  <View
+    role={role}
+    aria-disabled={disabled}
+    dataSet={dims && !disabled ? { dims } : undefined}
+    onClick={disabled ? undefined : onPress}
+    onKeyDown={role === 'button' ? undefined : clickOnKey}
+    style={[!disabled && styles.live, style]}
+    {...rest}
+  />
+);
+
+const styles = StyleSheet.create({ live: { cursor: 'pointer', touchAction: 'manipulation' } });
+
+export default TapArea;

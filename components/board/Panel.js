@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { useSession } from '../../contexts/ProgressContext.js';
+import { digitsLeft } from '../../games/sudoku/board.js';
+import Controls from './Controls.js';
+import HintPanel from './HintPanel.js';
+import SolvedPanel from './SolvedPanel.js';
+
+/** What lies under the grid: the controls, a hint, or the way on from a solve. */
+const Panel = ({ play, layout, onGiveUp }) => {
+  const { game, puzzle, hint, isPaused, isNoting } = useSession();
+  const left = useMemo(() => digitsLeft(game.cells, puzzle), [game.cells, puzzle]);
+
+  if (game.state === 'solved') return <SolvedPanel game={game} />;
+  if (hint && !isPaused) return <HintPanel play={play} isTight={layout.isFolded} />;
+  return (
+    <Controls
+      play={play}
+      layout={layout}
+      left={left}
+      isDisabled={isPaused}
+      isNoting={isNoting}
+      canUndo={game.history.length > 0}
+      canRedo={game.undone.length > 0}
+      onGiveUp={game.mode === 'endless' ? onGiveUp : undefined}
+    />
+  );
+};
+
+export default Panel;

@@ -2,21 +2,14 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSaved } from '../contexts/ProgressContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
-import { prepareSounds } from '../services/sound.js';
 import Directed from './Directed.js';
 
 /** What surrounds every screen. */
 const Shell = ({ children }) => {
   const { colors } = useTheme();
-  const { sound } = useSaved('settings');
 
   useEffect(() => SplashScreen.hide(), []);
-
-  useEffect(() => {
-    if (sound) prepareSounds();
-  }, [sound]);
 
   return (
     <Directed style={styles.fill}>

@@ -88,6 +88,23 @@ test('a key dims while it is held, and a disabled tool does not answer', async (
   await expect(app.element(`cell-${CELL}`)).toHaveText('1');
 });
 
+test('a move is heard, with the network cut as soon as Home shows', async ({
+  app,
+  page,
+  context,
+}) => {
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function playAndMark() {
+      return play.call(this).then(() => (document.body.dataset.heard = this.duration > 0));
+    };
+  });
+  await app.launch({ player: taughtPlayer() });
+  await context.setOffline(true);
+  await app.tap('home-daily', `cell-${CELL}`, `key-${puzzle.solution[CELL]}`);
+  await expect(page.locator('body')).toHaveAttribute('data-heard', 'true');
+});
+
 test('a lesson’s cards turn with a swipe', async ({ app, page }) => {
   await app.launch();
   await app.tap('home-learn');

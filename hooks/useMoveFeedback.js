@@ -3,7 +3,7 @@ import { useLocale } from '../contexts/LocaleContext.js';
 import { useSaved } from '../contexts/ProgressContext.js';
 import { announce } from '../services/announcer';
 import { pulse } from '../services/haptics.js';
-import { playSound } from '../services/sound.js';
+import { playSound, prepareSounds } from '../services/sound.js';
 
 const SPOKEN = { place: 'spoken.placed', unit: 'spoken.placed', mistake: 'spoken.mistake' };
 
@@ -12,6 +12,10 @@ const useMoveFeedback = (event) => {
   const { sound, haptics } = useSaved('settings');
   const { t } = useLocale();
   const answered = useRef(event);
+
+  useEffect(() => {
+    if (sound) prepareSounds();
+  }, [sound]);
 
   useEffect(() => {
     if (!event || event === answered.current) return;

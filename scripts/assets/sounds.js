@@ -1,4 +1,4 @@
-// Writes the game's sounds to assets/sounds/.
+// Writes the game's sounds to assets/sounds/: as files for the phones, and as text for the web.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { CHIME, FELT, SAMPLE_RATE, WOOD, synthesise } from './synth.js';
 import { encodeWav } from './wav.js';
@@ -55,8 +55,11 @@ const SOUNDS = {
 const folder = new URL('../../assets/sounds/', import.meta.url);
 mkdirSync(folder, { recursive: true });
 
+const dataUrls = {};
 for (const [name, sound] of Object.entries(SOUNDS)) {
   const wav = encodeWav(synthesise(sound), SAMPLE_RATE);
   writeFileSync(new URL(`${name}.wav`, folder), wav);
+  dataUrls[name] = `data:audio/wav;base64,${wav.toString('base64')}`;
   console.log(`assets/sounds/${name}.wav: ${wav.length} bytes`);
 }
+writeFileSync(new URL('dataUrls.json', folder), `${JSON.stringify(dataUrls, null, 2)}\n`);

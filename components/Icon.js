@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../contexts/LocaleContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
+import { IconSet } from '../theme/fonts.js';
 
 const POINTING = ['arrow-left', 'chevron-left', 'chevron-right', 'undo-variant', 'redo-variant'];
 
@@ -10,7 +10,7 @@ const Icon = ({ name, size = 22, tone = 'ink' }) => {
   const { colors } = useTheme();
   const isMirrored = useLocale().direction === 'rtl' && POINTING.includes(name);
   return (
-    <MaterialCommunityIcons
+    <IconSet
       aria-hidden
       name={name}
       size={size}

@@ -4,20 +4,24 @@ import { useMemo } from 'react';
 import { useLocale } from '../contexts/LocaleContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import useReducedMotion from '../hooks/useReducedMotion.js';
-import BoardScreen from '../screens/BoardScreen.js';
-import CalendarScreen from '../screens/CalendarScreen.js';
-import CampaignScreen from '../screens/CampaignScreen.js';
-import EndlessScreen from '../screens/EndlessScreen.js';
-import HomeScreen from '../screens/HomeScreen.js';
-import LessonScreen from '../screens/LessonScreen.js';
-import PremiumScreen from '../screens/PremiumScreen.js';
-import SettingsScreen from '../screens/SettingsScreen.js';
-import StatsScreen from '../screens/StatsScreen.js';
 
 const Stack = createNativeStackNavigator();
 
+// Required when first shown, so that start-up runs only the code of Home.
+const SCREENS = {
+  Home: () => require('../screens/HomeScreen.js').default,
+  Calendar: () => require('../screens/CalendarScreen.js').default,
+  Campaign: () => require('../screens/CampaignScreen.js').default,
+  Endless: () => require('../screens/EndlessScreen.js').default,
+  Board: () => require('../screens/BoardScreen.js').default,
+  Lesson: () => require('../screens/LessonScreen.js').default,
+  Stats: () => require('../screens/StatsScreen.js').default,
+  Premium: () => require('../screens/PremiumScreen.js').default,
+  Settings: () => require('../screens/SettingsScreen.js').default,
+};
+
 // A finger that slides over the grid, or turns a lesson's card, must not leave the screen.
-const NO_BACK_SWIPE = { gestureEnabled: false };
+const WITHOUT_BACK_SWIPE = ['Board', 'Lesson'];
 
 const Navigator = () => {
   const { colors } = useTheme();
@@ -39,15 +43,14 @@ const Navigator = () => {
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Calendar" component={CalendarScreen} />
-        <Stack.Screen name="Campaign" component={CampaignScreen} />
-        <Stack.Screen name="Endless" component={EndlessScreen} />
-        <Stack.Screen name="Board" component={BoardScreen} options={NO_BACK_SWIPE} />
-        <Stack.Screen name="Lesson" component={LessonScreen} options={NO_BACK_SWIPE} />
-        <Stack.Screen name="Stats" component={StatsScreen} />
-        <Stack.Screen name="Premium" component={PremiumScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
+        {Object.entries(SCREENS).map(([name, load]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={load}
+            options={{ gestureEnabled: !WITHOUT_BACK_SWIPE.includes(name) }}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,9 +1,9 @@
-// Renders the icons in assets/ from the drawings in iconArt.js.
+// Renders the app icons in assets/ from the drawings in appIconArt.js.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { chromium } from '@playwright/test';
 import { chromiumOptions } from '../chromium.js';
-import { adaptiveIcon, favicon, monochromeIcon, splashIcon, storeIcon } from './iconArt.js';
+import { adaptiveIcon, favicon, monochromeIcon, splashIcon, storeIcon } from './appIconArt.js';
 
 const ICONS = [
   // The App Store refuses an icon that has an alpha channel.

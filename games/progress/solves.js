@@ -21,9 +21,14 @@ const MODE_CHANGES = {
   endless: ({ endless }, { ref }) => ({ endless: passStage(endless, depthOf(ref)) }),
 };
 
-export const applySolve = (saved, solve, at) => ({
+/** Completes the date, the level or the stage. */
+export const advanceMode = (saved, solve) => ({
   ...saved,
   ...MODE_CHANGES[solve.mode](saved, solve),
+});
+
+export const applySolve = (saved, solve, at) => ({
+  ...advanceMode(saved, solve),
   totals: countSolve(saved.totals, solve),
   profile: updateProfile(saved.profile, solve, at),
 });

@@ -1,5 +1,5 @@
 // Reads saved progress, and never writes.
-import { needsWholeLog } from '../../games/progress/recovery.js';
+import { isRebuiltFromLog } from '../../games/progress/recovery.js';
 import { NOTHING_SAVED } from '../../games/progress/saved.js';
 import { UNREAD, firstTrendMonth } from '../../games/stats/log.js';
 import { ASIDE_PREFIX, JOURNAL_KEY, KEY_PREFIX, decode, placeOf } from './format.js';
@@ -21,7 +21,7 @@ const readTexts = (disk, keys) =>
  *   stored      the progress, with defaults for whatever is absent or lost
  *   unfinished  the writes of a save that was cut short, already counted in `stored`
  *   damaged     the text of each record that is damaged or of another format, by key
- *   unreadable  the keys whose read failed
+ *   unreadable  the keys whose read failed, or whose rebuilding needs such a key
  *   lostParts   the parts with a damaged or unreadable record
  *   asideKeys   the keys of records set aside before
  */
@@ -60,13 +60,19 @@ export const readStore = async (disk, today) => {
     }
   };
 
-  const logKeys = keys.filter((key) => placeOf(key).part === 'log');
+  // The newest months are read however long ago they were: recovery checks the last solves.
+  const logKeys = keys.filter((key) => placeOf(key).part === 'log').sort();
   const firstMonth = firstTrendMonth(today);
-  const oldLogKeys = new Set(logKeys.filter((key) => placeOf(key).id < firstMonth));
+  const oldLogKeys = new Set(logKeys.slice(0, -2).filter((key) => placeOf(key).id < firstMonth));
   await load(keys.filter((key) => !oldLogKeys.has(key)));
-  if (needsWholeLog(lostParts)) await load([...oldLogKeys]);
+  if (lostParts.some(isRebuiltFromLog)) await load([...oldLogKeys]);
   for (const key of logKeys) {
     if (!damaged.has(key)) stored.log[placeOf(key).id] ??= UNREAD;
+  }
+
+  // A record rebuilt from part of the log must not be saved as if it were whole.
+  if (logKeys.some((key) => unreadable.has(key))) {
+    for (const key of damaged.keys()) if (isRebuiltFromLog(placeOf(key)?.part)) unreadable.add(key);
   }
 
   const asideKeys = ourKeys.filter((key) => key.startsWith(ASIDE_PREFIX));

@@ -2,7 +2,7 @@ import { NOTHING_SAVED } from '../../../games/progress/saved.js';
 import { FORMAT_VERSION, JOURNAL_KEY, placeOf } from '../format.js';
 import { PARTS } from '../schemas.js';
 import { memoryDisk } from './support/disk.js';
-import { entriesOf, launch, relaunch, seasonedPlayer } from './support/launch.js';
+import { diskWith, entriesOf, launch, relaunch, seasonedPlayer } from './support/launch.js';
 
 const HEALTHY = new Map(entriesOf(seasonedPlayer().saved));
 const KEYS = [...HEALTHY.keys()];
@@ -92,21 +92,43 @@ describe('a failed read', () => {
     expect(disk.writes).toEqual([]);
   });
 
-  test.each(KEYS)('of %s leaves it untouched, and the day’s solve still counts', async (key) => {
-    const disk = memoryDisk(HEALTHY);
-    disk.failsRead = (each) => each === key;
-    const { player, vault, save } = await launch(disk);
-    // A launch has no need to read so old a month of the log.
-    expect(vault.isWhollyRead).toBe(key === 'sudoku/log/2026-03');
+  test.each(KEYS)(
+    'of %s leaves it untouched, and the solves still count, months later too',
+    async (key) => {
+      const disk = memoryDisk(HEALTHY);
+      disk.failsRead = (each) => each === key;
+      const { player, vault, save } = await launch(disk);
+      expect(vault.isWhollyRead).toBe(false);
 
-    player
-      .solves()
-      .solves('p1-l2')
-      .does('changeSettings', { changes: { sound: false } });
-    await save();
-    expect(disk.texts.get(key)).toBe(HEALTHY.get(key));
-    const { player: back } = await relaunch(disk);
-    expect([back.streak, back.saved.streak.best]).toEqual([6, 6]);
+      player
+        .solves()
+        .solves('p1-l2')
+        .passesStages(4)
+        .does('changeSettings', { changes: { sound: false } });
+      await save();
+      expect(disk.texts.get(key)).toBe(HEALTHY.get(key));
+      expect((await relaunch(disk)).player.streak).toBe(6);
+
+      const { saved } = (await relaunch(disk, '2027-06-01T12:00Z')).player;
+      expect(saved.streak.best).toBe(6);
+      expect(saved.levels['p1-l2'].solved).toBe(true);
+      expect(saved.endless.bestDepth).toBe(player.saved.endless.bestDepth);
+    },
+  );
+
+  test('of a log month that no chart shows does not stop a launch', async () => {
+    const disk = diskWith(seasonedPlayer().solvesOn('2026-12-01').saved);
+    disk.failsRead = (key) => key === 'sudoku/log/2026-03';
+    expect((await launch(disk)).vault.isWhollyRead).toBe(true);
+  });
+
+  test('of the log puts off the rebuilding of a damaged record', async () => {
+    const disk = memoryDisk([...HEALTHY, ['sudoku/totals', '{']]);
+    disk.failsRead = (key) => key === 'sudoku/log/2026-03';
+    await launch(disk);
+    disk.failsRead = () => false;
+    await launch(disk);
+    expect(disk.texts.get('sudoku/totals')).toBe(HEALTHY.get('sudoku/totals'));
   });
 });
 

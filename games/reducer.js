@@ -29,12 +29,12 @@ const openBoard = (state, { ref, isReplay, moment }) => {
   const puzzle = puzzleOf(ref, saved);
   const fresh = newGame({ mode, ref, puzzle }, moment);
   const record = mode === 'daily' && !isReplay && recordOf(saved.dailies, ref);
-  const start = record
+  const game = record
     ? { ...fresh, cells: puzzle.solution, state: 'solved', elapsedMs: record.timeMs }
-    : fresh;
+    : (unfinishedGame(saved, ref) ?? fresh);
   return {
     saved: { ...saved, games: trimHistories(saved.games, ref) },
-    session: newSession(puzzle, unfinishedGame(saved, ref) ?? start),
+    session: newSession(puzzle, game),
   };
 };
 

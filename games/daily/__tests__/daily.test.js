@@ -113,6 +113,13 @@ describe('the archive', () => {
     ]);
   });
 
+  test('a completed date opens solved though a replay is unfinished, and that is kept', () => {
+    const player = new Player().solves();
+    const { cells } = player.opens(player.today, { isReplay: true }).fillsAllBut(9).game;
+    expect(player.opens().game.state).toBe('solved');
+    expect(player.opens(player.today, { isReplay: true }).game.cells).toBe(cells);
+  });
+
   test('a completed date opens solved, and a replay of it changes nothing', () => {
     const player = new Player().solves(undefined, 200_000);
     const { saved } = player;

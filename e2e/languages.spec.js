@@ -24,6 +24,16 @@ for (const language of Object.keys(LANGUAGES)) {
   }
 }
 
+test('the Calendar opens in a browser whose language tag is not valid', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, 'language', { value: 'en-US@posix' });
+    Object.defineProperty(navigator, 'languages', { value: ['en-US@posix'] });
+  });
+  await app.launch();
+  await app.tap('home-calendar');
+  await expect(app.element('month-title')).toHaveText('January 2027');
+});
+
 test('in Arabic the way back is on the right, and the top-left cell is the first', async ({
   app,
   page,

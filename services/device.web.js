@@ -4,8 +4,13 @@ export const deviceLanguageTags = () => navigator.languages;
 
 /** 0 is Sunday. Monday where the browser does not say. */
 export const firstWeekday = () => {
-  const locale = new Intl.Locale(navigator.language);
-  return ((locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? 1) % 7;
+  try {
+    const locale = new Intl.Locale(navigator.language);
+    return (locale.getWeekInfo?.() ?? locale.weekInfo).firstDay % 7;
+  } catch {
+    // It has no week data, or a language tag that is not valid, such as Linux's `en-US@posix`.
+    return 1;
+  }
 };
 
 const DEFAULT_FONT_SIZE = 16;

@@ -13,7 +13,7 @@ import { currentStreak } from '../games/daily/streak.js';
 import { monthOf } from '../utils/dates.js';
 
 const CalendarScreen = ({ navigation, route }) => {
-  const { t } = useLocale();
+  const { t, monthAndYear } = useLocale();
   const today = useToday();
   const dailies = useSaved('dailies');
   const { best } = useSaved('streak');
@@ -29,7 +29,11 @@ const CalendarScreen = ({ navigation, route }) => {
       tone: 'streak',
     },
     { testID: 'calendar-best', value: best, label: t('calendar.best') },
-    { testID: 'calendar-count', value: `${completed} / ${total}`, label: t('calendar.thisMonth') },
+    {
+      testID: 'calendar-count',
+      value: `${completed} / ${total}`,
+      label: month === monthOf(today) ? t('calendar.thisMonth') : monthAndYear(month),
+    },
   ];
 
   return (

@@ -69,12 +69,28 @@ describe('endless', () => {
   });
 
   test.each([
-    ['its screen', ['endless-retry']],
+    ['its screen', ['endless-end', 'give-up-retry']],
     ['the Board', ['endless-play', 'tool-giveUp', 'give-up-retry']],
   ])('retries the same stage from %s', async (_, taps) => {
     await launch(midStage());
     await tap('home-endless', ...taps);
     expect(board()).toBe(givens);
+  });
+
+  test('asks before it ends a run', async () => {
+    await launch(midStage());
+    await tap('home-endless', 'endless-end', 'give-up-cancel');
+    expect(element('endless-play')).toHaveTextContent(/Continue/);
+    await tap('endless-end', 'give-up-end');
+    expect(element('endless-play')).toHaveTextContent(/Start/);
+  });
+
+  test('offers no retry that would clear a board which lapsed Premium has locked', async () => {
+    const lapsed = { productId: 'monthly', expiresAt: '2026-12-01T00:00Z', lifetime: false };
+    const player = taughtPlayer({ at: '2026-11-20T12:00Z' }).buysPremium(lapsed).passesStages(1);
+    await launch(player.opens('depth-2').fillsAllBut(9));
+    await tap('home-endless', 'endless-end');
+    expect([isShown('give-up-end'), isShown('give-up-retry')]).toEqual([true, false]);
   });
 });
 

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import Button from '../components/Button.js';
 import Card from '../components/Card.js';
 import Label from '../components/Label.js';
+import GiveUpSheet from '../components/modals/GiveUpSheet.js';
 import Page from '../components/Page.js';
 import Scoreboard from '../components/Scoreboard.js';
 import TitleBar from '../components/TitleBar.js';
@@ -13,10 +15,10 @@ import useOpenBoard from '../hooks/useOpenBoard.js';
 const EndlessScreen = () => {
   const { t } = useLocale();
   const endless = useSaved('endless');
-  const games = useSaved('games');
   const actions = useActions();
   const openBoard = useOpenBoard();
   const isPremium = useIsPremium();
+  const [isGivingUp, setIsGivingUp] = useState(false);
 
   // The run as it is, or as Start would begin it.
   const run = startRun(endless);
@@ -25,11 +27,6 @@ const EndlessScreen = () => {
 
   const play = () => {
     actions.startRun();
-    openBoard(ref);
-  };
-
-  const retry = () => {
-    actions.abandonStage();
     openBoard(ref);
   };
 
@@ -57,20 +54,18 @@ const EndlessScreen = () => {
           label={t(endless.runActive ? 'common.continue' : 'endless.start')}
           onPress={play}
         />
-        {endless.runActive && games[ref] && (
-          <Button testID="endless-retry" label={t('endless.retry')} onPress={retry} />
-        )}
         {endless.runActive && (
           <Button
             testID="endless-end"
             isDanger
             label={t('endless.end')}
-            onPress={() => actions.endRun()}
+            onPress={() => setIsGivingUp(true)}
           />
         )}
       </Card>
       <Label tone="muted">{t('endless.intro')}</Label>
       {!isPremium && <Label tone="muted">{t('endless.freeLimit')}</Label>}
+      {isGivingUp && <GiveUpSheet boardRef={ref} onClose={() => setIsGivingUp(false)} />}
     </Page>
   );
 };

@@ -1,5 +1,7 @@
 import { useLocale } from '../../contexts/LocaleContext.js';
+import { useIsPremium } from '../../contexts/PremiumContext.js';
 import { useActions } from '../../contexts/ProgressContext.js';
+import { needsPremium } from '../../games/modes.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
 import Button from '../Button.js';
 import Label from '../Label.js';
@@ -10,6 +12,7 @@ const GiveUpSheet = ({ boardRef, onClose }) => {
   const { t } = useLocale();
   const { abandonStage, endRun } = useActions();
   const openBoard = useOpenBoard();
+  const canRetry = useIsPremium() || !needsPremium(boardRef);
 
   const retry = () => {
     onClose();
@@ -25,7 +28,9 @@ const GiveUpSheet = ({ boardRef, onClose }) => {
   return (
     <Sheet testID="give-up-sheet" title={t('endless.giveUpTitle')} onClose={onClose}>
       <Label tone="muted">{t('endless.giveUpBody')}</Label>
-      <Button testID="give-up-retry" isPrimary label={t('endless.retry')} onPress={retry} />
+      {canRetry && (
+        <Button testID="give-up-retry" isPrimary label={t('endless.retry')} onPress={retry} />
+      )}
       <Button testID="give-up-end" isDanger label={t('endless.end')} onPress={end} />
       <Button testID="give-up-cancel" label={t('endless.keepPlaying')} onPress={onClose} />
     </Sheet>

@@ -13,6 +13,8 @@ export default {
     {
       displayName: 'unit',
       testEnvironment: 'node',
+      // Globals are slow to look up inside Jest's sandbox.
+      sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String'],
       testMatch: ['<rootDir>/*/**/__tests__/**/*.test.js'],
       transform: { '\\.js$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
     },

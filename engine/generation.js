@@ -1,8 +1,9 @@
 // Givens and solutions here are arrays of 81 digits, with 0 for an empty cell.
+import { range } from '../utils/collections.js';
 import { copyGrid, eliminate, gridOfDigits, place } from './grid.js';
 import { shuffled } from './random.js';
 import { findSolutions, placeSingles } from './search.js';
-import { CELL_COUNT, DIGITS, FIRST_BOX, range, UNITS } from './units.js';
+import { CELL_COUNT, DIGITS, FIRST_BOX, UNITS } from './units.js';
 
 const DIAGONAL_BOXES = [0, 4, 8].map((box) => FIRST_BOX + box);
 const NO_GIVENS = range(CELL_COUNT).fill(0);

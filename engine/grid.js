@@ -3,11 +3,12 @@
 // Placing a digit is then a dozen ANDs, and singles are found 27 cells at a time.
 // `digits` and `planes` are plain arrays, which copy faster than small typed ones. `tables` is the
 // cache of tables.js.
+import { range } from '../utils/collections.js';
 import { digitAt, lowestIndex } from './candidates.js';
-import { CELL_COUNT, CELLS, PEERS, range } from './units.js';
+import { CELL_COUNT, CELLS, PEERS } from './units.js';
 
 export const BAND_COUNT = 3;
-export const BAND_SIZE = 27;
+const BAND_SIZE = 27;
 export const planeOf = (digit, band) => (digit - 1) * BAND_COUNT + band;
 
 const PLANE_COUNT = 9 * BAND_COUNT;

@@ -61,13 +61,13 @@ function replay(start, patterns) {
 
 /** Each way to say less: leave out a pattern, latest first, or one cell of a colouring cluster. */
 function shorterVersions(patterns) {
-  const without = (items, item) => items.filter((other) => other !== item);
-  const withFewerSteps = patterns.map((pattern) => without(patterns, pattern)).reverse();
+  const allBut = (items, item) => items.filter((other) => other !== item);
+  const withFewerSteps = patterns.map((pattern) => allBut(patterns, pattern)).reverse();
   const withFewerCells = patterns
     .filter(({ technique }) => technique === 'coloring')
     .flatMap((cluster) =>
       cluster.cells.map((cell) => {
-        const smaller = { ...cluster, cells: without(cluster.cells, cell) };
+        const smaller = { ...cluster, cells: allBut(cluster.cells, cell) };
         return patterns.map((pattern) => (pattern === cluster ? smaller : pattern));
       }),
     );

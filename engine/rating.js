@@ -18,7 +18,7 @@ const SCALES = {
 };
 
 /** The looking that a solve takes: much in a round with many empty cells and few moves open. */
-export function effortOf(rounds) {
+function effortOf(rounds) {
   let effort = 0;
   for (const { technique, deductions, emptyCount } of rounds) {
     const length = technique === 'xyChain' ? deductions[0].cells.length : 1;

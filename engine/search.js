@@ -1,10 +1,11 @@
 // Trial and error, for what logic cannot say: whether a board has no solution, one or several.
 // A constraint is a cell in need of a digit (0-80), or a slot in need of a cell (81 + slot).
+import { range } from '../utils/collections.js';
 import { sizeOf } from './candidates.js';
 import { BAND_COUNT, canHold, copyGrid, lowestCell, place, planeOf } from './grid.js';
 import { cellsFor, SLOT_COUNT, tablesOf } from './tables.js';
 import { visitHiddenSingles, visitNakedSingles } from './techniques/singles.js';
-import { CELL_COUNT, DIGITS, range } from './units.js';
+import { CELL_COUNT, DIGITS } from './units.js';
 
 const CONSTRAINT_COUNT = CELL_COUNT + SLOT_COUNT;
 const CONSTRAINTS_PER_CELL = 4;

@@ -1,8 +1,9 @@
 // Beyond singles, techniques ask about one cell or one unit at a time. These tables answer that.
 // They are worked out on demand and shared until the grid changes, so never write to them.
+import { range } from '../utils/collections.js';
 import { bitOf, itemsIn } from './candidates.js';
 import { BAND_COUNT, lowestCell, planeOf } from './grid.js';
-import { CELL_COUNT, CELLS, range, UNIT_COUNT, UNITS, UNITS_OF } from './units.js';
+import { CELL_COUNT, CELLS, UNIT_COUNT, UNITS, UNITS_OF } from './units.js';
 
 export const SLOT_COUNT = UNIT_COUNT * 9;
 export const slotOf = (unit, digit) => unit * 9 + digit - 1;

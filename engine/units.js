@@ -1,5 +1,6 @@
 // The geometry of the board. Cells are 0-80 in reading order. Units are 0-8 for the rows,
 // 9-17 for the columns and 18-26 for the boxes.
+import { range } from '../utils/collections.js';
 
 export const CELL_COUNT = 81;
 export const UNIT_COUNT = 27;
@@ -7,8 +8,6 @@ export const FIRST_ROW = 0;
 export const FIRST_COLUMN = 9;
 export const FIRST_BOX = 18;
 export const DIGITS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
-
-export const range = (length, first = 0) => Array.from({ length }, (_, index) => first + index);
 
 export const CELLS = range(CELL_COUNT);
 

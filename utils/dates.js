@@ -30,9 +30,12 @@ export const shiftMonth = (month, months) =>
 export const datesEndingOn = (date, count) =>
   Array.from({ length: count }, (_, index) => shiftDate(date, index + 1 - count));
 
+/** The middle of the month lies in that month in every zone. */
+export const daysInMonth = (month) => getDaysInMonth(`${month}-15`);
+
 export const datesOfMonth = (month) =>
   Array.from(
-    { length: getDaysInMonth(parseISO(month)) },
+    { length: daysInMonth(month) },
     (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
   );
 

@@ -1,7 +1,7 @@
 import { useSaved, useSession } from '../../contexts/ProgressContext.js';
-import { bitOf } from '../../engine/candidates.js';
+import { bitOf, digitAt } from '../../engine/candidates.js';
 import { CELLS } from '../../engine/units.js';
-import { cellKind, digitAt } from '../../games/sudoku/board.js';
+import { cellKind } from '../../games/sudoku/board.js';
 import { highlightedDigit } from '../../games/sudoku/shading.js';
 import Cell from './Cell.js';
 import Shading from './Shading.js';

@@ -6,7 +6,7 @@ import { boardOf, gridOf } from '../../engine/grid.js';
 import { TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { findSolutions } from '../../engine/search.js';
 import { easiestDeductions } from '../../engine/solver.js';
-import { range } from '../../engine/units.js';
+import { range } from '../../utils/collections.js';
 import campaign from '../campaign.json' with { type: 'json' };
 import daily from '../daily.json' with { type: 'json' };
 import endless from '../endless.json' with { type: 'json' };

@@ -1,6 +1,7 @@
+import { range } from '../../utils/collections.js';
 import { itemsIn } from '../candidates.js';
 import { cellsFor, slotOf } from '../tables.js';
-import { DIGITS, FIRST_COLUMN, FIRST_ROW, range, UNITS } from '../units.js';
+import { DIGITS, FIRST_COLUMN, FIRST_ROW, UNITS } from '../units.js';
 import { lockedSetTechnique } from './lockedSets.js';
 
 const ROWS = range(9, FIRST_ROW);

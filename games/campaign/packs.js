@@ -7,9 +7,9 @@ export const LEVELS_PER_PACK = 15;
 const PACKS_PER_TIER = 4;
 const FREE_PACKS = 4;
 
-export const LEVEL_COUNT = LEVELS.length;
+const LEVEL_COUNT = LEVELS.length;
 
-export const levelRef = (pack, level) => `p${pack}-l${level}`;
+const levelRef = (pack, level) => `p${pack}-l${level}`;
 
 export const parseLevelRef = (ref) => {
   const [pack, level] = ref.match(/\d+/g).map(Number);

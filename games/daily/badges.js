@@ -1,12 +1,10 @@
 import { monthTally } from './records.js';
 
-const SHORTEST_MONTH = 28;
-
 /** Adds a MonthBadge for each newly complete month. A badge is never taken away. */
 export const awardBadges = (badges, dailies, earnedAt) => {
   const held = new Set(badges.map(({ month }) => month));
   const earned = Object.keys(dailies).filter((month) => {
-    if (held.has(month) || Object.keys(dailies[month]).length < SHORTEST_MONTH) return false;
+    if (held.has(month)) return false;
     const { completed, total } = monthTally(dailies, month);
     return completed === total;
   });

@@ -1,5 +1,5 @@
 // `dailies` holds a DailyRecord for each completed date, grouped by month.
-import { datesOfMonth, monthOf } from '../../utils/dates.js';
+import { daysInMonth, monthOf } from '../../utils/dates.js';
 import { dailyPuzzle, isPlayableDate } from './schedule.js';
 
 export const recordOf = (dailies, date) => dailies[monthOf(date)]?.[date];
@@ -20,7 +20,7 @@ export const completeDate = (dailies, date, completedOn, timeMs) => {
 
 export const monthTally = (dailies, month) => ({
   completed: Object.keys(dailies[month] ?? {}).length,
-  total: datesOfMonth(month).length,
+  total: daysInMonth(month),
 });
 
 export const dayStatus = ({ dailies, games }, date, today) => {

@@ -52,7 +52,7 @@ export const currentStreak = (dailies, today) => {
   return lengthOf(runThrough(day) ?? runThrough(day - 1) ?? runThrough(day + 1));
 };
 
-/** The Streak to store. It depends on the records alone, never on the clock. */
+/** The Streak to store. It never depends on the clock, so show `currentStreak`, not its `current`. */
 export const updateStreak = (streak, dailies) => {
   const runs = runsOf(dailies);
   return {

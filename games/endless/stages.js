@@ -8,7 +8,7 @@ export const stageRef = (depth) => `depth-${depth}`;
 
 export const depthOf = (ref) => Number(ref.replace('depth-', ''));
 
-export const ratingAt = (depth) => Math.min(100, 20 + 2 * depth);
+const ratingAt = (depth) => Math.min(100, 20 + 2 * depth);
 
 // Coprime with each rating's count of boards, so that a new run meets other boards.
 const RUN_STRIDE = 23;

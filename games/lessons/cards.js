@@ -1,6 +1,7 @@
 // A lesson's cards. Its example is a real position, told with the same words as a hint.
 import EXAMPLES from '../../data/lessons.json' with { type: 'json' };
 import { UNITS_OF, unitKind } from '../../engine/units.js';
+import { withPlacement } from '../sudoku/board.js';
 import { explain } from './explanation.js';
 import { nudgeFigure, patternFigure, plainFigure, resultFigure, unitFigure } from './figure.js';
 
@@ -12,8 +13,8 @@ const ruleCards = ({ boardState, deduction }) =>
     figure: unitFigure(boardState, unit),
   }));
 
-const placedFigure = (board, { cell, digit }) =>
-  plainFigure(board.slice(0, cell) + digit + board.slice(cell + 1), { [cell]: 'sameDigit' });
+const placedFigure = (board, placement) =>
+  plainFigure(withPlacement(board, placement), { [placement.cell]: 'sameDigit' });
 
 export const lessonCards = (technique) => {
   const example = EXAMPLES.find(({ id }) => id === technique);

@@ -1,6 +1,6 @@
 // A deduction in words: language keys, and this board's digits and units to put in them.
 // A unit's kind picks a whole sentence, because languages inflect "row" and "box" differently.
-import { boxOf, unitKind, unitNumber } from '../../engine/units.js';
+import { FIRST_BOX, boxOf, unitKind, unitNumber } from '../../engine/units.js';
 import { positionOf } from '../sudoku/board.js';
 
 const numbered = (name, units) =>
@@ -54,8 +54,6 @@ export const explain = (deduction) => {
   const base = ['deductions', technique, form].filter(Boolean).join('.');
   return { pattern: { key: `${base}.pattern`, values }, result: { key: `${base}.result`, values } };
 };
-
-const FIRST_BOX = 18;
 
 /** Where to look, without giving the deduction away: a unit, or else a digit or a cell. */
 export const whereToLook = ({ technique, cells, digits, units }) => {

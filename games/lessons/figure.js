@@ -5,13 +5,11 @@
 //              square, struck (by this step) or gone (by an earlier one)
 //   links      lines between candidates: { from, to, digit, isArrow }
 //   focus      the pattern's cells, for a screen reader
-import { candidatesOf, digitsOf } from '../../engine/candidates.js';
-import { CELL_COUNT, UNITS, UNITS_OF } from '../../engine/units.js';
-import { keyedBy, range } from '../../utils/collections.js';
-import { digitAt } from '../sudoku/board.js';
+import { candidatesOf, digitAt, digitsOf } from '../../engine/candidates.js';
+import { CELLS, UNITS, UNITS_OF } from '../../engine/units.js';
+import { keyedBy } from '../../utils/collections.js';
 import { whereToLook } from './explanation.js';
 
-const ALL_CELLS = range(CELL_COUNT);
 const SINGLE_DIGIT_PATTERNS = ['lockedCandidates', 'xWing', 'swordfish', 'coloring'];
 
 const shade = (cells, colour) => keyedBy(cells, () => colour);
@@ -31,7 +29,7 @@ export const unitFigure = (board, unit) => plainFigure(board, shade(UNITS[unit],
 const relevantCandidates = ({ technique, cells, digits, units, eliminations }, board) => {
   const isOneDigit = SINGLE_DIGIT_PATTERNS.includes(technique) || technique === 'hiddenSingle';
   const scope = SINGLE_DIGIT_PATTERNS.includes(technique)
-    ? ALL_CELLS
+    ? CELLS
     : [...new Set([...cellsOf(units), ...cells, ...eliminations.map(({ cell }) => cell)])];
   const masks = candidatesOf(board);
   return scope.flatMap((cell) =>
@@ -57,7 +55,7 @@ const patternShades = ({ technique, cells, digits, units, colors }, board) => {
     return { ...shade(colors[0], 'sameDigit'), ...shade(colors[1], 'selected') };
   }
   const around = technique === 'nakedSingle' ? UNITS_OF[cells[0]] : units;
-  const blockers = ALL_CELLS.filter(
+  const blockers = CELLS.filter(
     (cell) => technique === 'hiddenSingle' && digitAt(board, cell) === digits[0],
   );
   return {
@@ -99,7 +97,7 @@ export const nudgeFigure = (board, deduction) => {
   const shades = {
     ...shade(UNITS[unit] ?? [], 'peer'),
     ...shade(
-      ALL_CELLS.filter((each) => each === cell || digitAt(board, each) === digit),
+      CELLS.filter((each) => each === cell || digitAt(board, each) === digit),
       'sameDigit',
     ),
   };

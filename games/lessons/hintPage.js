@@ -1,4 +1,5 @@
-import { digitAt, positionOf } from '../sudoku/board.js';
+import { digitAt } from '../../engine/candidates.js';
+import { positionOf } from '../sudoku/board.js';
 import { explain, nudge } from './explanation.js';
 import { nudgeFigure, plainFigure, resultFigure } from './figure.js';
 

@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 const GRACE_MS = 3 * millisecondsInDay;
 
+/** `premium` says only that something was once bought. `hasPremium` says whether it holds now. */
 export const NO_ENTITLEMENT = {
   premium: false,
   productId: null,

@@ -1,6 +1,6 @@
 // The unfinished games, by ref.
+import { digitAt } from '../../engine/candidates.js';
 import { puzzleOf } from '../modes.js';
-import { digitAt } from '../sudoku/board.js';
 
 export const BOARDS_WITH_UNDO = 8;
 

@@ -4,7 +4,7 @@ import { datesEndingOn, monthOf, shiftDate, shiftMonth } from '../../utils/dates
 
 export const UNREAD = null;
 
-export const TREND_DAYS = 30;
+const TREND_DAYS = 30;
 
 export const firstTrendMonth = (today) => monthOf(shiftDate(today, 1 - TREND_DAYS));
 

@@ -1,7 +1,9 @@
 // What can be read off a board, which is 81 characters with `0` for an empty cell.
+import { digitAt } from '../../engine/candidates.js';
 import { DIGITS, UNITS, UNITS_OF, columnOf, rowOf } from '../../engine/units.js';
 
-export const digitAt = (board, cell) => Number(board[cell]);
+export const withPlacement = (board, { cell, digit }) =>
+  board.slice(0, cell) + digit + board.slice(cell + 1);
 
 const countOf = (board, digit) => board.split(digit).length - 1;
 

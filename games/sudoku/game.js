@@ -1,8 +1,8 @@
 // One board in play. Each player action becomes a group of Moves, which undo reverts together.
-import { bitOf, candidatesOf, sizeOf } from '../../engine/candidates.js';
+import { bitOf, candidatesOf, digitAt, sizeOf } from '../../engine/candidates.js';
 import { CELL_COUNT, PEERS } from '../../engine/units.js';
 import { sum } from '../../utils/collections.js';
-import { correctDigits, digitAt } from './board.js';
+import { correctDigits } from './board.js';
 
 /** Keeps a saved game far below the size that Android can read back. */
 export const MAX_HISTORY_MOVES = 3000;

@@ -1,5 +1,6 @@
+import { digitAt } from '../../engine/candidates.js';
 import { CELLS, UNITS, UNITS_OF } from '../../engine/units.js';
-import { digitAt, guidedUnit } from './board.js';
+import { guidedUnit } from './board.js';
 
 /** The digit to light up wherever it stands or is noted, or 0. */
 export const highlightedDigit = (board, selected, { highlight }) =>

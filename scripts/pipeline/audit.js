@@ -56,7 +56,7 @@ export function faultOfPuzzle(puzzle, order) {
   return isFair(puzzle) ? null : 'has too long a run or chain';
 }
 
-export function faultOfLesson({ id, order, boardState, deduction }, { technique }) {
+function faultOfLesson({ id, order, boardState, deduction }, { technique }) {
   if (id !== technique || order !== rankOf(id) + 1) return `stands where ${technique} belongs`;
   if (solutionsOf(boardState).length !== 1) return 'does not have exactly one solution';
   const isFound = easiestDeductions(gridOf(boardState)).some((found) =>

@@ -1,4 +1,5 @@
-import { range, UNITS } from '../../engine/units.js';
+import { UNITS } from '../../engine/units.js';
+import { range } from '../../utils/collections.js';
 
 /** The cycle lengths of the permutation that takes each digit of a line to the one beside it. */
 function cyclesBetween(line, other) {

@@ -1,7 +1,5 @@
 import { findHint } from '../../engine/hints.js';
-
-export const withPlacement = (board, { cell, digit }) =>
-  board.slice(0, cell) + digit + board.slice(cell + 1);
+import { withPlacement } from '../../games/sudoku/board.js';
 
 /** Each { board, steps } of a solve by hints alone. It throws if they do not reach the solution. */
 export function* hintTrail(puzzle) {

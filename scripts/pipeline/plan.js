@@ -2,7 +2,7 @@
 // so no board depends on another, or on which thread makes it.
 import { RATING_BANDS, TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { createRandom } from '../../engine/random.js';
-import { range } from '../../engine/units.js';
+import { range } from '../../utils/collections.js';
 
 const SEED = 'sudoku-logic';
 
@@ -26,7 +26,7 @@ const WEEKDAYS = [
   { name: 'Sunday', mix: ['xyChain', 'coloring', 'swordfish', 'xyChain', 'coloring'] },
 ];
 
-export const weekdayOf = (index) => WEEKDAYS[index % WEEKDAYS.length].name;
+export const weekdayOfSlot = (index) => WEEKDAYS[index % WEEKDAYS.length].name;
 
 function dailyOrders() {
   const random = createRandom(`${SEED}/daily`);
@@ -38,7 +38,8 @@ function dailyOrders() {
   });
 }
 
-export const LEVELS_PER_PACK = 15;
+// Stated again here, since games/campaign/packs.js needs the file that this plan builds.
+const LEVELS_PER_PACK = 15;
 
 const PACK_COUNTS = {
   nakedSingle: 1,

@@ -16,7 +16,7 @@ const listOf = (item, length) => v.pipe(v.array(item), v.length(length));
 const each = (keys, schema) => v.object(keyedBy(keys, () => schema));
 
 // Valibot's own `record` would take an array for an empty record.
-const recordOf = (key, value) =>
+const tableOf = (key, value) =>
   v.pipe(
     v.custom((input) => !Array.isArray(input)),
     v.record(key, value),
@@ -64,7 +64,7 @@ const game = v.pipe(
   hasRefOfItsMode,
 );
 
-const dailyRecords = recordOf(
+const dailyRecords = tableOf(
   date,
   v.object({
     puzzleId: v.string(),
@@ -124,7 +124,7 @@ export const PARTS = {
   streak: { schema: v.object({ current: count, best: count, lastStreakDate: v.nullable(date) }) },
   badges: { schema: v.array(v.object({ month, earnedAt: instant })) },
   levels: {
-    schema: recordOf(
+    schema: tableOf(
       textThat((ref) => modeOf(ref) === 'campaign'),
       v.object({ solved: flag, bestTimeMs: v.nullable(count), attempts: count }),
     ),

@@ -1,11 +1,11 @@
 // Plays the app's reducer in a player's words, with a clock and a zone that a test sets.
+import { digitAt } from '../../../engine/candidates.js';
 import { DIGITS } from '../../../engine/units.js';
 import { dateReaderFor } from '../../../utils/dates.js';
 import { currentStreak } from '../../daily/streak.js';
 import { stageRef } from '../../endless/stages.js';
 import { NOTHING_SAVED } from '../../progress/saved.js';
 import { reduce } from '../../reducer.js';
-import { digitAt } from '../../sudoku/board.js';
 
 const LIFETIME = { productId: 'lifetime', expiresAt: null, lifetime: true };
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import LEVELS from '../../../data/campaign.json' with { type: 'json' };
-import { findHint } from '../../../engine/hints.js';
 import { TECHNIQUE_IDS } from '../../../engine/ladder.js';
+import { hintTrail } from '../../../scripts/pipeline/hintTrail.js';
 import { range } from '../../../utils/collections.js';
 import { lessonCards } from '../cards.js';
 import { explain } from '../explanation.js';
@@ -17,15 +17,6 @@ const say = ({ key, values }) =>
     .replace(/%\{(\w+)\}/g, (_, name) => values[name]);
 
 const sentencesOf = (deduction) => Object.values(explain(deduction)).map(say).join(' ');
-
-function* hintsThrough(puzzle) {
-  let board = puzzle.givens;
-  for (let hint; (hint = findHint(board, puzzle));) {
-    yield { board, steps: hint.steps };
-    const { cell, digit } = hint.steps.at(-1).placement;
-    board = board.slice(0, cell) + digit + board.slice(cell + 1);
-  }
-}
 
 test.each(TECHNIQUE_IDS)('the %s lesson has three to six whole cards', (technique) => {
   const captions = lessonCards(technique).map(({ caption }) => say(caption));
@@ -57,7 +48,7 @@ test('every hint of the campaign has its words, strikes what it eliminates and c
   const asText = (marks) => marks.map(({ cell, digit }) => `${cell}:${digit}`).sort();
 
   for (const puzzle of LEVELS.filter((_, level) => level % 2)) {
-    for (const { board, steps } of hintsThrough(puzzle)) {
+    for (const { board, steps } of hintTrail(puzzle)) {
       const pages = range(steps.length + 1).map((shown) => hintPage({ steps, shown }, board));
       const words = pages.flatMap((page) => [
         page.caption,

@@ -1,8 +1,8 @@
-import { bitOf, candidatesOf, sizeOf } from '../../../engine/candidates.js';
+import { bitOf, candidatesOf, digitAt, sizeOf } from '../../../engine/candidates.js';
 import { PEERS, UNITS } from '../../../engine/units.js';
 import { sum } from '../../../utils/collections.js';
 import { Player } from '../../__tests__/support/player.js';
-import { digitAt, digitsLeft } from '../board.js';
+import { digitsLeft } from '../board.js';
 import { MAX_HISTORY_MOVES } from '../game.js';
 
 let player;

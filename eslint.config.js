@@ -37,6 +37,7 @@ export default [
   {
     languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     rules: {
+      'import/named': 'error',
       'import/no-restricted-paths': ['error', { zones }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

@@ -80,7 +80,7 @@ test('acceptance 4: a missed date completed from the archive leaves a streak of 
   expect(element('result-verdict')).toHaveTextContent(/Only a puzzle solved on its own day/);
 
   await tap('result-continue');
-  expect(element('day-2027-01-03')).toHaveAccessibleName(/Completed/);
+  expect(element('day-2027-01-03')).toHaveAccessibleName('Sunday 3 January, Completed late');
   expect(element('calendar-streak')).toHaveTextContent('2');
 });
 

@@ -65,7 +65,7 @@ test('the Board warns in the last 15 minutes, and a solve after midnight says wh
   await solve(dailyPuzzle('2027-01-10'));
   expect(element('result-verdict')).toHaveTextContent(/The day ended before you finished/);
   await tap('result-continue');
-  expect(element('day-2027-01-10')).toHaveAccessibleName(/Completed/);
+  expect(element('day-2027-01-10')).toHaveAccessibleName(/Completed late/);
   expect(element('day-2027-01-11')).toHaveAccessibleName(/Today/);
 });
 
@@ -100,8 +100,10 @@ test('the calendar runs from the launch month to this one, and no future date op
   await tap('home-calendar', 'day-2025-02-11');
   expect(element('day-2025-02-11')).toBeDisabled();
   expect(element('month-next')).toBeDisabled();
+  expect(screen.getByText('This month')).toBeOnTheScreen();
   await tap('month-prev');
   expect(element('month-prev')).toBeDisabled();
+  expect(screen.queryByText('This month')).toBeNull();
   await tap('day-2025-01-01');
   expect(board()).toBe(dailyPuzzle('2025-01-01').givens);
 });

@@ -15,7 +15,7 @@ const Day = ({ date, status, isPlayable, onOpen }) => {
       onPress={() => onOpen(date)}
       style={styles.day}
     >
-      <DayMark status={status} day={dayOfMonth(date)} size={38} />
+      <DayMark status={status} day={dayOfMonth(date)} />
     </Touchable>
   );
 };

@@ -5,20 +5,22 @@ import Label from '../Label.js';
 
 const TONES = {
   completed: 'onFill',
+  late: 'ink',
   inProgress: 'accent',
   today: 'accent',
   missed: 'ink',
   future: 'muted',
 };
 
-/** Each status has its own shape: a disc, a dashed, a thick or a thin ring, or none. */
+/** Each status has its own shape: a disc, a square, a dashed, thick or thin ring, or none. */
 const DayMark = ({ status, day, hasTick, size = 36 }) => {
   const styles = useStyles();
   const tone = TONES[status];
-  const isBold = tone !== 'ink' && tone !== 'muted';
+  const isBold = !['missed', 'future'].includes(status);
+  const borderRadius = size / (status === 'late' ? 4 : 2);
 
   return (
-    <View style={[styles.mark, styles[status], { width: size, height: size }]}>
+    <View style={[styles.mark, styles[status], { width: size, height: size, borderRadius }]}>
       {hasTick && <Icon name="check" size={18} tone={tone} />}
       {!hasTick && day && (
         <Label variant={isBold ? 'value' : 'small'} tone={tone} maxSize={20}>
@@ -30,8 +32,13 @@ const DayMark = ({ status, day, hasTick, size = 36 }) => {
 };
 
 const useStyles = themedStyles((colors) => ({
-  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: 999 },
+  mark: { alignItems: 'center', justifyContent: 'center' },
   completed: { backgroundColor: colors.done },
+  late: {
+    borderWidth: 1,
+    borderColor: colors.done,
+    backgroundColor: colors.guide,
+  },
   inProgress: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.accent },
   today: { borderWidth: 3, borderColor: colors.accent },
   missed: { borderWidth: 1, borderColor: colors.muted },

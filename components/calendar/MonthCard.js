@@ -11,7 +11,7 @@ import Row from '../Row.js';
 import DayMark from './DayMark.js';
 import MonthGrid from './MonthGrid.js';
 
-const LEGEND = ['completed', 'inProgress', 'missed', 'today'];
+const LEGEND = ['completed', 'late', 'inProgress', 'missed'];
 
 const MonthCard = ({ month, onShow }) => {
   const { t, monthAndYear } = useLocale();
@@ -62,7 +62,7 @@ const MonthCard = ({ month, onShow }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, paddingVertical: SPACE.sm },
+  card: { gap: SPACE.sm, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xs },
   title: { flex: 1 },
   legend: { columnGap: SPACE.md, paddingHorizontal: SPACE.sm, paddingBottom: SPACE.xs },
   entry: { gap: SPACE.xs },

@@ -17,7 +17,11 @@ const WeekDay = ({ date, status }) => {
       style={styles.day}
     >
       <WeekdayName weekday={weekdayOf(date)} />
-      <DayMark status={status} day={dayOfMonth(date)} hasTick={status === 'completed'} />
+      <DayMark
+        status={status}
+        day={dayOfMonth(date)}
+        hasTick={['completed', 'late'].includes(status)}
+      />
     </View>
   );
 };

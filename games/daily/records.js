@@ -24,7 +24,8 @@ export const monthTally = (dailies, month) => ({
 });
 
 export const dayStatus = ({ dailies, games }, date, today) => {
-  if (recordOf(dailies, date)) return 'completed';
+  const record = recordOf(dailies, date);
+  if (record) return record.countsForStreak ? 'completed' : 'late';
   if (!isPlayableDate(date, today)) return 'future';
   if (games[date]) return 'inProgress';
   return date === today ? 'today' : 'missed';

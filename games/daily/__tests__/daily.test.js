@@ -102,10 +102,12 @@ describe('the archive', () => {
     expect(refs.map((ref) => player.opens(ref).game)).toEqual(left);
   });
 
-  test('a day is completed, in progress, missed, today or still to come', () => {
-    const player = new Player().solves('2027-01-03').opens('2027-01-04').fillsAllBut(9);
-    expect(datesEndingOn('2027-01-07', 5).map((date) => statusOf(player, date))).toEqual([
+  test('a day is completed, completed late, in progress, missed, today or still to come', () => {
+    const player = new Player().solvesOn('2027-01-02').at('2027-01-06T12:00Z');
+    player.solves('2027-01-03').opens('2027-01-04').fillsAllBut(9);
+    expect(datesEndingOn('2027-01-07', 6).map((date) => statusOf(player, date))).toEqual([
       'completed',
+      'late',
       'inProgress',
       'missed',
       'today',

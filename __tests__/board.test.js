@@ -153,7 +153,7 @@ describe('hints', () => {
     await tap('tool-hint');
     expect(element('hint-text')).toHaveTextContent(/^Look at/);
     await tap('hint-next');
-    expect(element('hint-panel')).toHaveTextContent(/STEP 1 OF/);
+    expect(element('hint-text')).toHaveTextContent(/^In box 3, only one cell can still take 7\./);
     expect(board()).toBe(puzzle.givens);
     while (isShown('hint-next')) await tap('hint-next');
 

@@ -3,15 +3,11 @@ import { RADIUS } from '../theme/spacing.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
-const IconButton = ({ icon, label, isBare, isPrimary, ...rest }) => {
+const IconButton = ({ icon, label, isBare, ...rest }) => {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      style={[styles.button, !isBare && styles.outlined, isPrimary && styles.primary]}
-      {...rest}
-    >
-      <Icon name={icon} size={24} tone={isPrimary ? 'onFill' : 'ink'} />
+    <Touchable aria-label={label} style={[styles.button, !isBare && styles.outlined]} {...rest}>
+      <Icon name={icon} size={24} />
     </Touchable>
   );
 };
@@ -24,7 +20,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  primary: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));
 
 export default IconButton;

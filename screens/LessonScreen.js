@@ -11,7 +11,7 @@ import Row from '../components/Row.js';
 import TitleBar from '../components/TitleBar.js';
 import { useLocale } from '../contexts/LocaleContext.js';
 import { useActions } from '../contexts/ProgressContext.js';
-import { lessonCards } from '../games/lessons/cards.js';
+import { RULES_LESSON, lessonOf } from '../games/lessons/cards.js';
 import useSafeWindow from '../hooks/useSafeWindow.js';
 import useSwipe from '../hooks/useSwipe.js';
 import { announce } from '../services/announcer';
@@ -34,7 +34,7 @@ const LessonScreen = ({ navigation, route }) => {
   const { t, direction } = useLocale();
   const { markLessonSeen } = useActions();
   const size = figureSize(useSafeWindow());
-  const cards = useMemo(() => lessonCards(technique), [technique]);
+  const { puzzle, cards } = useMemo(() => lessonOf(technique), [technique]);
   const [shown, setShown] = useState(0);
   const last = cards.length - 1;
 
@@ -52,7 +52,7 @@ const LessonScreen = ({ navigation, route }) => {
   useEffect(() => markLessonSeen({ technique }), [markLessonSeen, technique]);
 
   const footer = (
-    <Row style={styles.footer}>
+    <Row wraps style={styles.footer}>
       <IconButton
         testID="lesson-previous"
         icon="chevron-left"
@@ -63,23 +63,34 @@ const LessonScreen = ({ navigation, route }) => {
       <Button
         testID="lesson-done"
         isPrimary={shown === last}
+        isCompact
         label={t('common.done')}
         onPress={navigation.goBack}
         style={styles.done}
       />
-      <IconButton
-        testID="lesson-next"
-        isPrimary={shown < last}
-        icon="chevron-right"
-        label={t('common.next')}
-        disabled={shown === last}
-        onPress={() => turn(1)}
-      />
+      {shown < last && (
+        <Button
+          testID="lesson-next"
+          isPrimary
+          isCompact
+          label={t('common.next')}
+          onPress={() => turn(1)}
+          style={styles.next}
+        />
+      )}
     </Row>
   );
 
   return (
-    <Page header={<TitleBar title={t(`techniques.${technique}`)} />} footer={footer} isText>
+    <Page
+      header={
+        <TitleBar
+          title={t(technique === RULES_LESSON ? 'lessons.rulesTitle' : `techniques.${technique}`)}
+        />
+      }
+      footer={footer}
+      isText
+    >
       <Animated.View
         testID="lesson-card"
         {...panHandlers}
@@ -87,7 +98,7 @@ const LessonScreen = ({ navigation, route }) => {
       >
         <Card style={styles.card}>
           <Directed isFixed style={styles.figure}>
-            <Figure figure={figure} size={size} />
+            <Figure figure={figure} puzzle={puzzle} size={size} />
           </Directed>
           <Label testID="lesson-position" variant="caption" tone="muted">
             {t('lessons.card', { card: shown + 1, total: cards.length })}
@@ -105,7 +116,8 @@ const styles = StyleSheet.create({
   card: { padding: SPACE.md, gap: SPACE.sm },
   figure: { alignSelf: 'center' },
   footer: { padding: SPACE.md, paddingTop: SPACE.xs },
-  done: { flex: 1, minHeight: 44 },
+  done: { flexGrow: 1 },
+  next: { flexGrow: 4 },
 });
 
 export default LessonScreen;

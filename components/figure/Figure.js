@@ -11,15 +11,15 @@ import Mark from './Mark.js';
 
 const INKS = { given: 'ink', entry: 'entry', wrong: 'wrong' };
 
-/** Draws a hint's or a lesson's figure. Without a `puzzle`, every digit counts as given. */
+/** Draws a hint's or a lesson's figure. */
 const Figure = ({ figure, puzzle, size }) => {
-  const { board, shades, marks, links, focus } = figure;
+  const { board, shades, marks, links, isOneDigit, focus } = figure;
   const { colors } = useTheme();
   const { t } = useLocale();
   const cells = focus.map((cell) => t('spoken.position', positionOf(cell))).join('; ');
 
   const renderDigit = (digit, cell) => {
-    const kind = cellKind(board, puzzle ?? { givens: board }, cell);
+    const kind = cellKind(board, puzzle, cell);
     return (
       kind !== 'empty' && (
         <Glyph
@@ -51,7 +51,7 @@ const Figure = ({ figure, puzzle, size }) => {
         {[...board].map(renderDigit)}
         {links.length > 0 && (
           <Path
-            d={links.map(linkPath).join('')}
+            d={links.map((link) => linkPath(link, isOneDigit)).join('')}
             fill="none"
             stroke={colors.violet}
             strokeWidth={1.8}
@@ -60,7 +60,7 @@ const Figure = ({ figure, puzzle, size }) => {
           />
         )}
         {marks.map((mark) => (
-          <Mark key={`${mark.cell}-${mark.digit}`} {...mark} />
+          <Mark key={`${mark.cell}-${mark.digit}`} {...mark} hasCellToItself={isOneDigit} />
         ))}
       </Svg>
     </View>

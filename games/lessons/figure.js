@@ -4,6 +4,7 @@
 //   marks      the candidates to draw: { cell, digit, look }, where look is plain, circle,
 //              square, struck (by this step) or gone (by an earlier one)
 //   links      lines between candidates: { from, to, digit, isArrow }
+//   isOneDigit whether the marks are all of one digit, so that each has a whole cell to itself
 //   focus      the pattern's cells, for a screen reader
 import { candidatesOf, digitAt, digitsOf } from '../../engine/candidates.js';
 import { CELLS, UNITS, UNITS_OF } from '../../engine/units.js';
@@ -11,6 +12,9 @@ import { keyedBy } from '../../utils/collections.js';
 import { whereToLook } from './explanation.js';
 
 const SINGLE_DIGIT_PATTERNS = ['lockedCandidates', 'xWing', 'swordfish', 'coloring'];
+
+const isOneDigit = (technique) =>
+  SINGLE_DIGIT_PATTERNS.includes(technique) || technique === 'hiddenSingle';
 
 const shade = (cells, colour) => keyedBy(cells, () => colour);
 const cellsOf = (units) => units.flatMap((unit) => UNITS[unit]);
@@ -27,14 +31,13 @@ export const unitFigure = (board, unit) => plainFigure(board, shade(UNITS[unit],
 
 /** Only the candidates that the argument speaks of: the rest would bury it. */
 const relevantCandidates = ({ technique, cells, digits, units, eliminations }, board) => {
-  const isOneDigit = SINGLE_DIGIT_PATTERNS.includes(technique) || technique === 'hiddenSingle';
   const scope = SINGLE_DIGIT_PATTERNS.includes(technique)
     ? CELLS
     : [...new Set([...cellsOf(units), ...cells, ...eliminations.map(({ cell }) => cell)])];
   const masks = candidatesOf(board);
   return scope.flatMap((cell) =>
     digitsOf(masks[cell])
-      .filter((digit) => !isOneDigit || digit === digits[0])
+      .filter((digit) => !isOneDigit(technique) || digit === digits[0])
       .map((digit) => ({ cell, digit })),
   );
 };
@@ -75,6 +78,7 @@ export const patternFigure = (board, deduction) => {
     shades: patternShades(deduction, board),
     marks: relevantCandidates(deduction, board).map((mark) => ({ ...mark, look: lookOf(mark) })),
     links: links.map((link) => ({ ...link, isArrow: technique === 'xyChain' })),
+    isOneDigit: isOneDigit(technique),
     focus: deduction.cells,
   };
 };

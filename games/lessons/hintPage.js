@@ -31,7 +31,10 @@ export const hintPage = ({ wrongCell, steps, shown }, board) => {
   const { pattern, result } = explain(step);
   return {
     ...page,
-    caption: { key: 'hint.step', values: { step: shown, total: steps.length } },
+    caption:
+      steps.length > 1
+        ? { key: 'hint.step', values: { step: shown, total: steps.length } }
+        : { key: 'hint.title' },
     sentences: [pattern, result],
     next: step.placement
       ? { key: 'hint.place', values: { a: step.placement.digit } }

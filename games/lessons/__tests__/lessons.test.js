@@ -3,7 +3,7 @@ import LEVELS from '../../../data/campaign.json' with { type: 'json' };
 import { TECHNIQUE_IDS } from '../../../engine/ladder.js';
 import { hintTrail } from '../../../scripts/pipeline/hintTrail.js';
 import { range } from '../../../utils/collections.js';
-import { lessonCards } from '../cards.js';
+import { lessonOf } from '../cards.js';
 import { explain } from '../explanation.js';
 import { hintPage } from '../hintPage.js';
 
@@ -19,15 +19,22 @@ const say = ({ key, values }) =>
 const sentencesOf = (deduction) => Object.values(explain(deduction)).map(say).join(' ');
 
 test.each(TECHNIQUE_IDS)('the %s lesson has three to six whole cards', (technique) => {
-  const captions = lessonCards(technique).map(({ caption }) => say(caption));
+  const captions = lessonOf(technique).cards.map(({ caption }) => say(caption));
   expect(captions.length).toBeGreaterThanOrEqual(3);
   expect(captions.length).toBeLessThanOrEqual(6);
   expect(captions.join()).not.toContain('undefined');
 });
 
 test('lesson 1 begins with the rules', () => {
-  const captions = lessonCards('nakedSingle').map(({ caption }) => say(caption));
+  const captions = lessonOf('nakedSingle').cards.map(({ caption }) => say(caption));
   expect(captions.slice(0, 3)).toEqual(Object.values(english.lessons.rules));
+});
+
+test('each rule is shown on a unit that holds every digit', () => {
+  for (const { figure } of lessonOf('nakedSingle').cards.slice(0, 3)) {
+    const digits = Object.keys(figure.shades).map((cell) => figure.board[cell]);
+    expect(digits.sort().join('')).toBe('123456789');
+  }
 });
 
 test('a deduction is told in this board’s digits and units', () => {
@@ -41,6 +48,15 @@ test('a deduction is told in this board’s digits and units', () => {
   expect(
     sentencesOf({ technique: 'xWing', cells: [10], digits: [4], units: [10, 15, 1, 7] }),
   ).toMatch(/^In columns 2 and 7, the digit 4 fits only in rows 2 and 8\./);
+});
+
+test('a hint counts its steps only when it has several', () => {
+  const trail = [...hintTrail(LEVELS.find((level) => level.hardestTechnique === 'nakedPairs'))];
+  const captionOf = (stepCount) => {
+    const { board, steps } = trail.find((hint) => hint.steps.length === stepCount);
+    return say(hintPage({ steps, shown: 1 }, board).caption);
+  };
+  expect([captionOf(1), captionOf(2)]).toEqual(['Hint', 'Hint · step 1 of 2']);
 });
 
 test('every hint of the campaign has its words, strikes what it eliminates and circles only the possible', () => {

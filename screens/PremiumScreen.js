@@ -32,6 +32,11 @@ const PremiumScreen = () => {
 
   return (
     <Page header={<TitleBar title={t('premium.title')} />}>
+      {purchaseStore.isTestStore && (
+        <Label variant="small" tone="muted" isCentered>
+          {t('premium.testStore')}
+        </Label>
+      )}
       {isPremium && (
         <Tag testID="premium-active" tint="guide" variant="strong" label={t('premium.active')} />
       )}
@@ -53,8 +58,7 @@ const PremiumScreen = () => {
               key={productId}
               testID={`product-${productId}`}
               variant="strong"
-              title={t(`premium.products.${productId}`)}
-              line={price}
+              title={`${t(`premium.products.${productId}`)} · ${price}`}
               isChosen={productId === chosen}
               onPress={() => setPicked(productId)}
             />
@@ -75,11 +79,6 @@ const PremiumScreen = () => {
         disabled={!isStoreReady}
         onPress={restore}
       />
-      {purchaseStore.isTestStore && (
-        <Label variant="small" tone="muted" isCentered>
-          {t('premium.testStore')}
-        </Label>
-      )}
     </Page>
   );
 };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../contexts/LocaleContext.js';
-import { refAfter } from '../../games/modes.js';
+import { useIsPremium } from '../../contexts/PremiumContext.js';
+import { needsPremium, refAfter } from '../../games/modes.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
 import { monthOf } from '../../utils/dates.js';
 import Button from '../Button.js';
@@ -17,6 +18,7 @@ const ContinueButton = ({ game: { mode, ref }, testID }) => {
   const { t } = useLocale();
   const openBoard = useOpenBoard();
   const next = refAfter(ref);
+  const isLocked = !useIsPremium() && next && needsPremium(next);
   const isCampaignOver = mode === 'campaign' && !next;
 
   const goOn = () => {
@@ -29,6 +31,7 @@ const ContinueButton = ({ game: { mode, ref }, testID }) => {
     <Button
       testID={testID}
       isPrimary
+      icon={isLocked && 'lock'}
       label={t(isCampaignOver ? 'common.done' : LABELS[mode])}
       onPress={goOn}
     />

@@ -61,6 +61,11 @@ const ResultSheet = ({ session: { game, puzzle, outcome } }) => {
       {outcome.profileChanges && (
         <Section title={t('stats.profile')}>
           <Gauges profile={profile} changes={outcome.profileChanges} />
+          {Object.values(outcome.profileChanges).some((change) => change < 0) && (
+            <Label variant="small" tone="muted">
+              {t('stats.profileLine')}
+            </Label>
+          )}
         </Section>
       )}
     </Sheet>

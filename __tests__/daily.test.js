@@ -94,6 +94,18 @@ test('a clock set before the first puzzle is named as the trouble', async () => 
   expect(device.disk.writes).toEqual([]);
 });
 
+test('Home and the Calendar show a game’s progress as soon as the Board is left', async () => {
+  const { givens, solution } = dailyPuzzle('2027-01-06');
+  const cell = givens.indexOf('0');
+  await launch(taughtPlayer());
+  await tap('home-calendar', 'day-2027-01-06', `cell-${cell}`, `key-${solution[cell]}`, 'back');
+  expect(element('day-2027-01-06')).toHaveAccessibleName(/In progress/);
+  await tap('back');
+  expect(element('home-daily')).toHaveTextContent(
+    new RegExp(`${givens.match(/0/g).length - 1} left`),
+  );
+});
+
 test('the calendar runs from the launch month to this one, and no future date opens', async () => {
   jest.setSystemTime(Date.parse('2025-02-10T12:00Z'));
   await launch(taughtPlayer());

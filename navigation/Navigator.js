@@ -1,7 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useLocale } from '../contexts/LocaleContext.js';
+import { GamesHold } from '../contexts/ProgressContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import useReducedMotion from '../hooks/useReducedMotion.js';
 
@@ -23,6 +24,13 @@ const SCREENS = {
 // A finger that slides over the grid, or turns a lesson's card, must not leave the screen.
 const WITHOUT_BACK_SWIPE = ['Board', 'Lesson'];
 
+// Home and the Calendar stay mounted under the Board, where nobody sees them follow each move.
+const HeldWhenCovered = ({ children }) => (
+  <GamesHold isHeld={!useIsFocused()}>{children}</GamesHold>
+);
+
+const screenLayout = ({ children }) => <HeldWhenCovered>{children}</HeldWhenCovered>;
+
 const Navigator = () => {
   const { colors } = useTheme();
   const { t, direction } = useLocale();
@@ -42,7 +50,10 @@ const Navigator = () => {
       direction={direction}
       documentTitle={{ formatter: () => t('appName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false, animation }}
+      >
         {Object.entries(SCREENS).map(([name, load]) => (
           <Stack.Screen
             key={name}

@@ -6,6 +6,7 @@ import { positionOf } from '../../games/sudoku/board.js';
 import { followWithFocus, tabStopProps } from '../../services/keyboard';
 import TapArea from '../TapArea';
 import { toggledProps } from '../Touchable.js';
+import Note from './Note.js';
 import Squiggle from './Squiggle.js';
 
 const contentOf = ({ digit, kind, notes, matchingNote, styles }) =>
@@ -18,13 +19,7 @@ const contentOf = ({ digit, kind, notes, matchingNote, styles }) =>
     </>
   ) : (
     digitsOf(notes).map((note) => (
-      <Text
-        key={note}
-        allowFontScaling={false}
-        style={[styles[note], note === matchingNote && styles.matchingNote]}
-      >
-        {note}
-      </Text>
+      <Note key={note} digit={note} isMatching={note === matchingNote} styles={styles} />
     ))
   );
 

@@ -28,7 +28,8 @@ export const gridStyles = (colors, cellSize) => {
       userSelect: 'none',
     },
     lines: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
-    cell: { width: cellSize, height: cellSize },
+    // `contain` tells a browser that a change within a cell moves nothing outside it.
+    cell: { width: cellSize, height: cellSize, contain: 'strict' },
     given: { ...digit, fontFamily: BOLD, color: colors.ink },
     entry: { ...digit, fontFamily: REGULAR, color: colors.entry },
     wrong: { ...digit, fontFamily: REGULAR, color: colors.wrong },

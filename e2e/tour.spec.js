@@ -28,6 +28,8 @@ test.describe(() => {
       await app.launch({ player: tourist({ theme }), at: TOUR_TIME });
       const faults = [];
       await tour(app, async (stop) => {
+        // A button stays dimmed for a moment after a quick tap.
+        await expect(page.locator('[data-dims]:active')).toHaveCount(0);
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
         const grave = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
         faults.push(...grave.map(({ id, nodes }) => `${stop}: ${id}: ${nodes[0].html}`));

@@ -39,7 +39,8 @@ describe('Premium', () => {
   test('shows the store’s three prices, and that nothing is charged', async () => {
     await launch();
     await tap('home-settings', 'settings-premium');
-    expect(screen.getAllByText(/^\$\d/)).toHaveLength(3);
+    const plans = screen.getAllByText(/\$\d/).map(({ props }) => props.children);
+    expect(plans).toEqual(['Monthly · $1.99', 'Yearly · $11.99', 'Lifetime · $24.99']);
     expect(screen.getByText(/test store/)).toBeOnTheScreen();
   });
 
@@ -61,7 +62,7 @@ describe('Premium', () => {
     await launch();
     await simulate('cancel');
     await tap('home-settings', 'settings-premium', 'premium-buy');
-    expect(element('store-status')).toHaveTextContent('The purchase was cancelled.');
+    expect(element('store-status')).toHaveTextContent('The purchase was canceled.');
     await tap('premium-restore');
     expect(element('store-status')).toHaveTextContent('There is no purchase to restore.');
     expect(isShown('premium-active')).toBe(false);

@@ -7,7 +7,7 @@ import { logSolve } from '../stats/log.js';
 import { SCORES } from '../stats/profile.js';
 import { countEnding } from '../stats/totals.js';
 import { emptyCount } from '../sudoku/board.js';
-import { applySolve, withAwards } from './solves.js';
+import { advanceMode, nextSerial, tallySolve, withAwards } from './solves.js';
 
 const withoutGame = (saved, { ref }) => ({ ...saved, games: without(saved.games, ref) });
 
@@ -49,8 +49,9 @@ export const settleSolve = (before, game, puzzle, { now, today }) => {
   }
 
   const at = new Date(now).toISOString();
-  const solve = solveOf(game, puzzle, today);
-  const counted = { ...applySolve(cleared, solve, at), log: logSolve(before.log, solve) };
+  const solve = { ...solveOf(game, puzzle, today), serial: nextSerial(before) };
+  const logged = { ...cleared, log: logSolve(before.log, solve) };
+  const counted = tallySolve(advanceMode(logged, solve), solve, at);
   const saved = isDaily ? withAwards(counted, at) : counted;
   const outcome = {
     isBestTime: bestTimeOf(saved, game) !== bestTimeOf(before, game),

@@ -6,7 +6,6 @@ import { updateStreak } from '../daily/streak.js';
 import { depthOf, passStage } from '../endless/stages.js';
 import { updateProfile } from '../stats/profile.js';
 import { bestTimeAfter, countSolve } from '../stats/totals.js';
-import { NOTHING_SAVED } from './saved.js';
 
 const MODE_CHANGES = {
   daily: ({ dailies }, { ref, date, timeMs }) => ({
@@ -27,11 +26,23 @@ export const advanceMode = (saved, solve) => ({
   ...MODE_CHANGES[solve.mode](saved, solve),
 });
 
-export const applySolve = (saved, solve, at) => ({
-  ...advanceMode(saved, solve),
-  totals: countSolve(saved.totals, solve),
-  profile: updateProfile(saved.profile, solve, at),
-});
+const TALLIES = { totals: countSolve, profile: updateProfile };
+
+export const TALLIED_PARTS = Object.keys(TALLIES);
+
+/** Solves are numbered in the order of play, which their dates lose when a clock is set back. */
+export const nextSerial = (saved) =>
+  Math.max(...TALLIED_PARTS.map((part) => saved[part].lastSerial)) + 1;
+
+/** Counts the solve in each tally that has not counted it yet. */
+export const tallySolve = (saved, solve, at) =>
+  TALLIED_PARTS.filter((part) => saved[part].lastSerial < solve.serial).reduce(
+    (tallied, part) => ({
+      ...tallied,
+      [part]: { ...TALLIES[part](saved[part], solve, at), lastSerial: solve.serial },
+    }),
+    saved,
+  );
 
 /** Brings the streak and the badges into step with the daily records. */
 export const withAwards = (saved, at) => ({
@@ -39,7 +50,3 @@ export const withAwards = (saved, at) => ({
   streak: updateStreak(saved.streak, saved.dailies),
   badges: awardBadges(saved.badges, saved.dailies, at),
 });
-
-/** The progress that these solves alone would have made. */
-export const replaySolves = (solves, at) =>
-  solves.reduce((saved, solve) => applySolve(saved, solve, at), NOTHING_SAVED);

@@ -15,10 +15,11 @@ export const logSolve = (log, solve) => {
   return { ...log, [month]: [...(log[month] ?? []), solve] };
 };
 
+/** In the order of play. */
 export const loggedSolves = (log) =>
-  Object.keys(log)
-    .sort()
-    .flatMap((month) => log[month] ?? []);
+  Object.values(log)
+    .flatMap((solves) => solves ?? [])
+    .sort((a, b) => a.serial - b.serial);
 
 export const trendOf = (log, mode, today) => {
   const solves = loggedSolves(log).filter((solve) => solve.mode === mode);

@@ -2,7 +2,7 @@ import { keyedBy } from '../../utils/collections.js';
 
 export const SCORES = ['focus', 'logic', 'memory'];
 
-export const NO_PROFILE = { focus: 0, logic: 0, memory: 0, updatedAt: null };
+export const NO_PROFILE = { focus: 0, logic: 0, memory: 0, updatedAt: null, lastSerial: 0 };
 
 const samplesOf = ({ timeMs, mistakes, notesUsed, emptyCells, rating }) => {
   const targetMs = (120 + 15 * rating) * 1000;

@@ -12,6 +12,7 @@ export const NO_TOTALS = {
   modes: keyedBy(MODES, () => ({ solved: 0, timeMs: 0, bestTimeMs: null, mistakes: 0 })),
   techniques: keyedBy(TECHNIQUE_IDS, () => ({ solved: 0, failed: 0, abandoned: 0 })),
   tiers: keyedBy(TIERS, () => TIME_BANDS.map(() => 0)),
+  lastSerial: 0,
 };
 
 /** A hinted solve sets no best time. */

@@ -76,6 +76,7 @@ const dailyRecords = tableOf(
 );
 
 const SOLVE = {
+  serial: between(1, Infinity),
   id: v.string(),
   mode,
   ref: v.string(),
@@ -151,10 +152,15 @@ export const PARTS = {
       ),
       techniques: each(TECHNIQUE_IDS, each(['solved', 'failed', 'abandoned'], count)),
       tiers: each(TIERS, listOf(count, TIME_BANDS.length)),
+      lastSerial: count,
     }),
   },
   profile: {
-    schema: v.object({ ...each(SCORES, between(0, 100)).entries, updatedAt: v.nullable(instant) }),
+    schema: v.object({
+      ...each(SCORES, between(0, 100)).entries,
+      updatedAt: v.nullable(instant),
+      lastSerial: count,
+    }),
   },
   entitlement: {
     schema: v.object({

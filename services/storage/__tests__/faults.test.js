@@ -116,6 +116,28 @@ describe('a failed read', () => {
     },
   );
 
+  test.each(['totals', 'profile', 'levels'])(
+    'of %s is made up for at the next launch, once and in the order of play',
+    async (part) => {
+      const disk = memoryDisk(HEALTHY);
+      const play = ({ player }) =>
+        player.solves().at('2026-03-05T12:00Z').solves('p1-l1', 60_000).solves('p1-l2', 2_000_000);
+      const { saved: whole } = play(await relaunch(disk));
+
+      disk.failsRead = (key) => key === `sudoku/${part}`;
+      const faulty = await launch(disk);
+      play(faulty);
+      await faulty.save();
+
+      disk.failsRead = () => false;
+      const { saved } = (await launch(disk, '2026-03-05T12:00Z')).player;
+      expect(saved[part]).toEqual(whole[part]);
+      disk.writes = [];
+      await launch(disk);
+      expect(disk.writes).toEqual([]);
+    },
+  );
+
   test('of a log month that no chart shows does not stop a launch', async () => {
     const disk = diskWith(seasonedPlayer().solvesOn('2026-12-01').saved);
     disk.failsRead = (key) => key === 'sudoku/log/2026-03';

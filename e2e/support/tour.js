@@ -6,7 +6,7 @@ import { taughtPlayer } from './app.js';
 
 export const TOUR_TIME = '2027-01-06T23:46Z';
 
-/** One move from a streak of 6, and one mistake from failing a level. */
+/** One move from a streak of 5, and one mistake from failing a level. */
 export const tourist = (settings) => {
   const player = taughtPlayer(settings).solvesOn(...datesOfMonth('2026-11'));
   player.solvesOn('2027-01-02', '2027-01-03', '2027-01-04', '2027-01-05').at(TOUR_TIME);

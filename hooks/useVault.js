@@ -8,10 +8,13 @@ import { openVault } from '../services/storage/vault.js';
 const useVault = () => {
   const [opened, setOpened] = useState({ vault: null, openings: 0 });
 
-  const reopen = useCallback(async () => {
-    const vault = await openVault(AsyncStorage, readClock());
-    setOpened(({ openings }) => ({ vault, openings: openings + 1 }));
-  }, []);
+  const reopen = useCallback(
+    () =>
+      openVault(AsyncStorage, readClock()).then((vault) =>
+        setOpened(({ openings }) => ({ vault, openings: openings + 1 })),
+      ),
+    [],
+  );
 
   useEffect(() => {
     reopen();

@@ -23,12 +23,9 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 
-jest.mock('expo-av', () => ({
-  ...jest.requireActual('expo-av/build/Audio.types'),
-  Audio: {
-    setAudioModeAsync: async (mode) => (mockDevice.audioMode = mode),
-    Sound: { createAsync: async () => ({ sound: { replayAsync: () => mockDevice.playSound() } }) },
-  },
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: async (mode) => (mockDevice.audioMode = mode),
+  createAudioPlayer: () => ({ seekTo: async () => {}, play: () => mockDevice.playSound() }),
 }));
 
 jest.mock('expo-haptics', () => ({

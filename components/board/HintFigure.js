@@ -17,7 +17,7 @@ const HintFigure = ({ size }) => {
 };
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });
 
 export default HintFigure;

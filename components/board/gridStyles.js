@@ -27,7 +27,7 @@ export const gridStyles = (colors, cellSize) => {
       backgroundColor: colors.surface,
       userSelect: 'none',
     },
-    lines: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
+    lines: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
     // `contain` tells a browser that a change within a cell moves nothing outside it.
     cell: { width: cellSize, height: cellSize, contain: 'strict' },
     given: { ...digit, fontFamily: BOLD, color: colors.ink },

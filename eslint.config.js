@@ -31,7 +31,7 @@ const PASS_IT_IN = 'Rules are pure: pass the time or a seed in.';
 const TESTS = ['**/__tests__/**'];
 
 export default [
-  { ignores: ['dist/', '.expo/', 'test-results/'] },
+  { ignores: ['dist/', 'dist-phone/', '.expo/', 'test-results/'] },
   ...expo,
   prettier,
   {
@@ -71,7 +71,7 @@ export default [
     },
   },
   {
-    files: ['scripts/**', 'bench/**', 'e2e/**', '*.config.js'],
+    files: ['scripts/**', 'bench/**', 'e2e/**', 'phone/**', '*.config.js'],
     languageOptions: { globals: globals.node },
   },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },

@@ -16,6 +16,7 @@ export default {
       // Globals are slow to look up inside Jest's sandbox.
       sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String'],
       testMatch: ['<rootDir>/*/**/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/phone/'],
       transform: { '\\.js$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
     },
     wholeApp('ios'),

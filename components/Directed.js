@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { useLocale } from '../contexts/LocaleContext.js';
 import { directionProps } from '../services/device';
 
-/** Lays its children out in the language's direction, or always left to right if `isFixed`. */
-const Directed = ({ isFixed, style, ...rest }) => {
+/** Lays its children out in the language's direction, or always left to right if `isLeftToRight`. */
+const Directed = ({ isLeftToRight, style, ...rest }) => {
   const { direction } = useLocale();
-  const directed = directionProps(isFixed ? 'ltr' : direction);
+  const directed = directionProps(isLeftToRight ? 'ltr' : direction);
   return <View {...rest} {...directed} style={[directed.style, style]} />;
 };
 

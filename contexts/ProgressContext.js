@@ -24,12 +24,12 @@ export const useActions = () => useContext(ActionsContext);
 /** False while some progress is only in memory. */
 export const useIsStored = () => useContext(StoredContext);
 
-/** While `isHeld`, its children keep the saved games as they were, so no move renders them. */
-export const GamesHold = ({ isHeld, children }) => {
+/** While `isFrozen`, its children keep the saved games as they were, so no move renders them. */
+export const FrozenGames = ({ isFrozen, children }) => {
   const Games = PART_CONTEXTS.games;
   const games = useSaved('games');
   const [shown, setShown] = useState(games);
-  if (!isHeld && shown !== games) setShown(games);
+  if (!isFrozen && shown !== games) setShown(games);
   return <Games value={shown}>{children}</Games>;
 };
 

@@ -1,6 +1,6 @@
 import { createContext, useContext, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { dressPage, useDeviceTextScale } from '../services/device';
+import { styleDocument, useDeviceTextScale } from '../services/device';
 import { PALETTES, themeInForce } from '../theme/palettes.js';
 import { LARGE_TEXT_SCALE, MAX_TEXT_SCALE, textStyles } from '../theme/type.js';
 import { useLocale } from './LocaleContext.js';
@@ -18,7 +18,10 @@ export const ThemeProvider = ({ children }) => {
   const textScale = Math.min(useDeviceTextScale(), MAX_TEXT_SCALE);
   const colors = PALETTES[name];
 
-  useLayoutEffect(() => dressPage({ language, direction, colors }), [language, direction, colors]);
+  useLayoutEffect(
+    () => styleDocument({ language, direction, colors }),
+    [language, direction, colors],
+  );
 
   const theme = useMemo(
     () => ({

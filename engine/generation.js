@@ -2,7 +2,7 @@
 import { range } from '../utils/collections.js';
 import { copyGrid, eliminate, gridOfDigits, place } from './grid.js';
 import { shuffled } from './random.js';
-import { findSolutions, placeSingles } from './search.js';
+import { firstSolutions, placeSingles } from './search.js';
 import { CELL_COUNT, DIGITS, FIRST_BOX, UNITS } from './units.js';
 
 const DIAGONAL_BOXES = [0, 4, 8].map((box) => FIRST_BOX + box);
@@ -31,7 +31,7 @@ function randomSolution(random) {
   }
   // The search tries low digits first, and new labels hide that habit.
   const labels = shuffled(DIGITS, random);
-  const [{ digits }] = findSolutions(grid, 1);
+  const [{ digits }] = firstSolutions(grid, 1);
   for (let cell = 0; cell < CELL_COUNT; cell++) digits[cell] = labels[digits[cell] - 1];
   return digits;
 }
@@ -47,7 +47,7 @@ function staysUnique(givens, solution, cell) {
     const otherwise = copyGrid(grid);
     eliminate(otherwise, one, solution[one]);
     place(grid, one, solution[one]);
-    return findSolutions(otherwise, 1).length === 0;
+    return firstSolutions(otherwise, 1).length === 0;
   });
 }
 

@@ -1,7 +1,7 @@
 import { gridOf } from './grid.js';
 import { TECHNIQUE_IDS } from './ladder.js';
 import { ratingOf } from './rating.js';
-import { findSolutions } from './search.js';
+import { firstSolutions } from './search.js';
 import { hardestTechniqueOf, solveInRounds } from './solver.js';
 
 const VERDICTS_BY_SOLUTION_COUNT = ['noSolution', 'beyondLadder', 'manySolutions'];
@@ -18,7 +18,7 @@ export function gradeBoard(givens) {
   // board therefore proves it unique, and the search can start where logic stalled.
   const rounds = solveInRounds(grid);
   if (grid.emptyCount > 0) {
-    return { grade: VERDICTS_BY_SOLUTION_COUNT[findSolutions(grid, 2).length], rating: null };
+    return { grade: VERDICTS_BY_SOLUTION_COUNT[firstSolutions(grid, 2).length], rating: null };
   }
   const grade = hardestTechniqueOf(rounds);
   return { grade, rating: ratingOf(grade, rounds) };

@@ -105,7 +105,7 @@ function explore(grid, search) {
 }
 
 /** Up to `limit` solved grids that complete this one. It uses the grid up. */
-export function findSolutions(grid, limit) {
+export function firstSolutions(grid, limit) {
   const search = { limit, solutions: [], guessCount: 0, failures: NO_FAILURES.slice() };
   explore(grid, search);
   return search.solutions;

@@ -8,12 +8,12 @@ import { canOpen, isAheadOf, mistakeLimitOf, modeOf, puzzleOf } from './modes.js
 import { hasPremium, withPurchases } from './premium/entitlement.js';
 import { settleLoss, settleSolve } from './progress/endings.js';
 import { KEPT_ON_RESET, NOTHING_SAVED } from './progress/saved.js';
-import { trimHistories, unfinishedGame } from './progress/shelf.js';
+import { trimHistories, unfinishedGame } from './progress/unfinishedGames.js';
 import { newGame } from './sudoku/game.js';
 import { SESSION_INPUTS, newSession } from './sudoku/session.js';
 
 // A glance at a board does not make it a game in progress.
-const SHORTEST_NOTED_MS = 1000;
+const SHORTEST_SAVED_MS = 1000;
 
 const withSaved = (state, changes) => ({ ...state, saved: { ...state.saved, ...changes } });
 
@@ -63,10 +63,10 @@ const playInput = (state, action) => {
   return next.game === session.game ? { saved, session: next } : saveSession(saved, next, action);
 };
 
-const noteTime = (state, action) => {
+const saveTimePlayed = (state, action) => {
   const game = state.session?.game;
   const isPlaying = game?.id === action.gameId && game.state === 'active';
-  return isPlaying && action.elapsedMs >= SHORTEST_NOTED_MS
+  return isPlaying && action.elapsedMs >= SHORTEST_SAVED_MS
     ? saveSession(state.saved, state.session, action)
     : state;
 };
@@ -85,7 +85,7 @@ export const SESSION_ACTIONS = Object.keys(SESSION_INPUTS);
 const HANDLERS = {
   ...keyedBy(SESSION_ACTIONS, () => playInput),
   openBoard,
-  noteTime,
+  saveTimePlayed,
   abandonStage,
   startRun: (state) => withSaved(state, { endless: startRun(state.saved.endless) }),
   endRun: (state) => withSaved(abandonStage(state), { endless: endRun(state.saved.endless) }),

@@ -33,7 +33,7 @@ const usePlay = ({ game, isPaused }, isHeld) => {
     stopwatch.start();
     return () => {
       stopwatch.stop();
-      actions.noteTime({ gameId: game.id, elapsedMs: stopwatch.read() });
+      actions.saveTimePlayed({ gameId: game.id, elapsedMs: stopwatch.read() });
     };
   }, [isRunning, stopwatch, actions, game.id]);
 

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useLocale } from '../contexts/LocaleContext.js';
-import { GamesHold } from '../contexts/ProgressContext.js';
+import { FrozenGames } from '../contexts/ProgressContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import useReducedMotion from '../hooks/useReducedMotion.js';
 
@@ -25,11 +25,11 @@ const SCREENS = {
 const WITHOUT_BACK_SWIPE = ['Board', 'Lesson'];
 
 // Home and the Calendar stay mounted under the Board, where nobody sees them follow each move.
-const HeldWhenCovered = ({ children }) => (
-  <GamesHold isHeld={!useIsFocused()}>{children}</GamesHold>
+const FrozenWhenCovered = ({ children }) => (
+  <FrozenGames isFrozen={!useIsFocused()}>{children}</FrozenGames>
 );
 
-const screenLayout = ({ children }) => <HeldWhenCovered>{children}</HeldWhenCovered>;
+const screenLayout = ({ children }) => <FrozenWhenCovered>{children}</FrozenWhenCovered>;
 
 const Navigator = () => {
   const { colors } = useTheme();

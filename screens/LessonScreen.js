@@ -97,7 +97,7 @@ const LessonScreen = ({ navigation, route }) => {
         style={[styles.swiped, { transform: [{ translateX: drag }] }]}
       >
         <Card style={styles.card}>
-          <Directed isFixed style={styles.figure}>
+          <Directed isLeftToRight style={styles.figure}>
             <Figure figure={figure} puzzle={puzzle} size={size} />
           </Directed>
           <Label testID="lesson-position" variant="caption" tone="muted">

@@ -16,4 +16,4 @@ export const useDeviceTextScale = () => useWindowDimensions().fontScale;
 export const directionProps = (direction) => ({ style: { direction } });
 
 /** A phone has no page around the app. */
-export const dressPage = () => {};
+export const styleDocument = () => {};

@@ -23,7 +23,7 @@ export const useDeviceTextScale = () =>
 
 export const directionProps = (direction) => ({ dir: direction });
 
-export const dressPage = ({ language, direction, colors }) => {
+export const styleDocument = ({ language, direction, colors }) => {
   Object.assign(document.documentElement, { lang: language, dir: direction });
   Object.assign(document.documentElement.style, {
     backgroundColor: colors.pageTop,

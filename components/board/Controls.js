@@ -26,7 +26,7 @@ const Controls = ({ play, layout, left, isDisabled, isNoting, canUndo, canRedo, 
   ].map((tool) => <Tool key={tool.name} isDisabled={isDisabled} {...shape} {...tool} />);
 
   const pad = (isFolded ? [DIGITS] : SQUARE_PAD).map((digits) => (
-    <Directed key={digits[0]} isFixed style={[styles.row, isFolded && styles.tight]}>
+    <Directed key={digits[0]} isLeftToRight style={[styles.row, isFolded && styles.tight]}>
       {digits.map((digit) => (
         <DigitKey
           key={digit}

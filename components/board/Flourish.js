@@ -3,7 +3,7 @@ import { useSession } from '../../contexts/ProgressContext.js';
 import { CELLS, UNITS } from '../../engine/units.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
 import useAnimation from '../../hooks/useAnimation.js';
-import { coverOf } from './layout.js';
+import { rectangleOver } from './layout.js';
 
 export const FLOURISH_MS = 450;
 
@@ -23,7 +23,7 @@ const Flourish = ({ cellSize }) => {
     <Animated.View
       key={cells.join()}
       testID="flourish"
-      style={[styles.glow, coverOf(cells, cellSize), { opacity: progress.interpolate(GLOW) }]}
+      style={[styles.glow, rectangleOver(cells, cellSize), { opacity: progress.interpolate(GLOW) }]}
     />
   ));
 };

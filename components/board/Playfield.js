@@ -16,7 +16,7 @@ const Playfield = ({ layout: { cellSize, gridSize }, mistakeId, isHidden, onSele
     <Animated.View
       style={[styles.field, { transform: [{ translateX }] }, isHidden && styles.hidden]}
     >
-      <Directed isFixed style={{ width: gridSize, height: gridSize }}>
+      <Directed isLeftToRight style={{ width: gridSize, height: gridSize }}>
         <Grid cellSize={cellSize} onSelect={onSelect} />
         <HintFigure size={gridSize} />
         <Flourish cellSize={cellSize} />

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { useSaved } from '../../contexts/ProgressContext.js';
 import { shadingOf } from '../../games/sudoku/shading.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
-import { coverOf } from './layout.js';
+import { rectangleOver } from './layout.js';
 
 /** A few rectangles under the cells, so that a new selection need not render each cell it tints. */
 const Shading = ({ board, selected, cellSize }) => {
   const styles = useStyles();
   return shadingOf(board, selected, useSaved('settings')).map(({ shade, cells }, layer) => (
-    <View key={layer} testID="tint" style={[styles[shade], coverOf(cells, cellSize)]} />
+    <View key={layer} testID="tint" style={[styles[shade], rectangleOver(cells, cellSize)]} />
   ));
 };
 

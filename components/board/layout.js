@@ -40,7 +40,7 @@ export const boardLayout = ({ width, height, isLargeText }) => {
 };
 
 /** Lays a view over a rectangle of cells, given in reading order. */
-export const coverOf = (cells, cellSize) => {
+export const rectangleOver = (cells, cellSize) => {
   const [first, last] = [cells[0], cells.at(-1)];
   return {
     top: FRAME_WIDTH + rowOf(first) * cellSize,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
@@ -9,6 +9,7 @@ import Directed from '../Directed.js';
 import IconButton from '../IconButton.js';
 import Label from '../Label.js';
 import Row from '../Row.js';
+import TapArea from '../TapArea';
 
 /** A bottom sheet. It steps aside while another screen covers its own. `footer` never scrolls. */
 const Sheet = ({ testID, title, onClose, footer, children }) => {
@@ -29,7 +30,7 @@ const Sheet = ({ testID, title, onClose, footer, children }) => {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Directed style={[styles.room, { paddingTop: insets.top + SPACE.xl }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <TapArea aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View testID={testID} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
             <ScrollView
               alwaysBounceVertical={false}

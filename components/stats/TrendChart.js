@@ -51,7 +51,7 @@ const TrendChart = ({ testID, title, days, field, format, tone }) => {
           })}
         </Svg>
       </View>
-      <Directed isFixed aria-hidden style={styles.ends}>
+      <Directed isLeftToRight aria-hidden style={styles.ends}>
         {[days[0], days.at(-1)].map(({ date }) => (
           <Label key={date} variant="tiny" tone="muted">
             {dayAndMonth(date)}

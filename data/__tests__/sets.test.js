@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { findHint } from '../../engine/hints.js';
 import { boardOf, gridOf } from '../../engine/grid.js';
 import { TECHNIQUE_IDS } from '../../engine/ladder.js';
-import { findSolutions } from '../../engine/search.js';
+import { firstSolutions } from '../../engine/search.js';
 import { easiestDeductions } from '../../engine/solver.js';
 import { range } from '../../utils/collections.js';
 import campaign from '../campaign.json' with { type: 'json' };
@@ -84,7 +84,7 @@ test.each(TECHNIQUE_IDS)('the %s lesson shows the easiest step of its position',
   expect(deduction.technique).toBe(technique);
   expect(easiestDeductions(gridOf(boardState))).toContainEqual(deduction);
 
-  const solutions = findSolutions(gridOf(boardState), 2).map(boardOf);
+  const solutions = firstSolutions(gridOf(boardState), 2).map(boardOf);
   expect(solutions).toHaveLength(1);
   const { steps } = findHint(boardState, { solution: solutions[0], hardestTechnique: technique });
   expect(steps[0]).toMatchObject(deduction);

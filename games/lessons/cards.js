@@ -1,7 +1,7 @@
 // A lesson's cards. Its example is a real position, told with the same words as a hint.
 import EXAMPLES from '../../data/lessons.json' with { type: 'json' };
 import { boardOf, gridOf } from '../../engine/grid.js';
-import { findSolutions } from '../../engine/search.js';
+import { firstSolutions } from '../../engine/search.js';
 import { CELLS, UNITS, UNITS_OF, unitKind } from '../../engine/units.js';
 import { withPlacement } from '../sudoku/board.js';
 import { explain } from './explanation.js';
@@ -25,7 +25,7 @@ const placedFigure = (board, placement) =>
 /** Gives the example's `puzzle` and the `cards`, each a caption and a figure. */
 export const lessonOf = (technique) => {
   const { boardState, deduction } = EXAMPLES.find(({ id }) => id === technique);
-  const [solution] = findSolutions(gridOf(boardState), 1).map(boardOf);
+  const [solution] = firstSolutions(gridOf(boardState), 1).map(boardOf);
   const puzzle = { givens: boardState, solution };
   const { pattern, result } = explain(deduction);
   const isRules = technique === RULES_LESSON;

@@ -25,7 +25,7 @@ export const newGame = ({ mode, ref, puzzle }, { id, now, today }) => ({
   hintsUsed: 0,
 });
 
-const withMoves = (game, moves, side) => {
+const applyMoves = (game, moves, side) => {
   const cells = [...game.cells];
   const notes = [...game.notes];
   for (const move of moves) (move.kind === 'note' ? notes : cells)[move.cell] = move[side];
@@ -46,7 +46,7 @@ const perform = (game, moves) => {
   const group = moves.filter(({ before, after }) => before !== after);
   if (!group.length) return game;
   return {
-    ...withMoves(game, group, 'after'),
+    ...applyMoves(game, group, 'after'),
     history: newestThatFit([...game.history, group]),
     undone: [],
     notesUsed: game.notesUsed + sum(group.map(marksWritten)),
@@ -97,7 +97,7 @@ const shiftGroup = (game, from, to, side) => {
   const group = game[from].at(-1);
   if (!group) return game;
   return {
-    ...withMoves(game, group, side),
+    ...applyMoves(game, group, side),
     [from]: game[from].slice(0, -1),
     [to]: [...game[to], group],
   };

@@ -4,7 +4,7 @@ import { oppositeOf } from '../../engine/generation.js';
 import { gradeBoard } from '../../engine/grading.js';
 import { boardOf, gridOf } from '../../engine/grid.js';
 import { rankOf } from '../../engine/ladder.js';
-import { findSolutions } from '../../engine/search.js';
+import { firstSolutions } from '../../engine/search.js';
 import { easiestDeductions, solveInRounds } from '../../engine/solver.js';
 import { CELLS } from '../../engine/units.js';
 import { emptyAtFirst } from './climb.js';
@@ -16,7 +16,7 @@ import { FEWEST_EMPTY_AT_HARDEST } from './puzzle.js';
 
 function solutionsOf(board) {
   const grid = /^\d{81}$/.test(board) && gridOf(board);
-  return grid ? findSolutions(grid, 2).map(boardOf) : [];
+  return grid ? firstSolutions(grid, 2).map(boardOf) : [];
 }
 
 function hintsKeepToGrade(puzzle) {

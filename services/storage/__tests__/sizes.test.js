@@ -1,5 +1,5 @@
 import { keenPlayer } from '../../../games/__tests__/support/history.js';
-import { BOARDS_WITH_UNDO } from '../../../games/progress/shelf.js';
+import { BOARDS_WITH_UNDO } from '../../../games/progress/unfinishedGames.js';
 import { loggedSolves } from '../../../games/stats/log.js';
 import { MAX_HISTORY_MOVES } from '../../../games/sudoku/game.js';
 import { range, sum } from '../../../utils/collections.js';

@@ -1,4 +1,5 @@
 import { createContext, useContext, useEffect } from 'react';
+import { isPremiumLocked } from '../games/modes.js';
 import { hasPremium, isDueVerification } from '../games/premium/entitlement.js';
 import { purchaseStore } from '../services/purchases/purchaseStore.js';
 import { useClock } from './ClockContext.js';
@@ -7,6 +8,12 @@ import { useActions, useSaved } from './ProgressContext.js';
 const PremiumContext = createContext(false);
 
 export const useIsPremium = () => useContext(PremiumContext);
+
+/** Whether only a purchase would open this board. With no board, nothing is locked. */
+export const useIsPremiumLocked = (ref) => {
+  const isPremium = useIsPremium();
+  return Boolean(ref) && isPremiumLocked(ref, isPremium);
+};
 
 export const PremiumProvider = ({ children }) => {
   const { now, today } = useClock();

@@ -1,52 +1,64 @@
 // A ref names one board in any mode: `2027-01-06`, `p3-l7` or `depth-12`.
-import { DATE_PATTERN } from '../utils/dates.js';
-import { FREE_MISTAKE_LIMIT, isReached } from './campaign/levels.js';
-import { levelAfter, levelPuzzle, packOf } from './campaign/packs.js';
-import { dailyPuzzle, isPlayableDate } from './daily/schedule.js';
-import { FREE_DEPTH, depthOf, stagePuzzle, stageRef } from './endless/stages.js';
+//
+// A Mode holds every rule that differs between daily, campaign and endless play:
+//   refPattern                           what its refs look like
+//   puzzle(ref, saved)                   the board
+//   isReached(ref, saved, today)         whether the player has got as far as this board
+//   isAhead(ref, today)                  whether an open board must close, as the clock went back
+//   needsPremium(ref)                    whether the board is paid for
+//   next(ref)                            the board that a solve leads on to, if any
+//   freeMistakeLimit                     the mistakes that fail a board without Premium
+//   hasHints                             whether the Board offers hints
+//   canReplay                            whether a solved board can be played again
+//   finalRecord(saved, ref)              a completion that no replay changes, if there is one
+//   tier(solve)                          the tier under which Stats counts the solve
+//   bestTime(saved, solve)               the best time that the solve competes with
+//   afterSolve(saved, solve)             the saved parts that a solve changes
+//   afterLoss(saved, ref)                those that a failed or abandoned game changes
+//   hasCredited(saved, solve)            whether afterSolve's changes are there already
+//   outcome(before, after, game, today)  what the result sheet tells in this mode alone
+import { CAMPAIGN } from './campaign/mode.js';
+import { PACKS } from './campaign/packs.js';
+import { DAILY } from './daily/mode.js';
+import { ENDLESS } from './endless/mode.js';
 
-const RULES = {
-  daily: {
-    refPattern: DATE_PATTERN,
-    puzzle: dailyPuzzle,
-    isReached: (ref, _, today) => isPlayableDate(ref, today),
-    needsPremium: () => false,
-    next: () => undefined,
-  },
-  campaign: {
-    refPattern: /^p([1-9]|1\d|20)-l([1-9]|1[0-5])$/,
-    puzzle: levelPuzzle,
-    isReached: (ref, { levels }) => isReached(levels, ref),
-    needsPremium: (ref) => packOf(ref).premium,
-    next: levelAfter,
-  },
-  endless: {
-    refPattern: /^depth-[1-9]\d*$/,
-    puzzle: (ref, { endless }) => stagePuzzle(depthOf(ref), endless),
-    isReached: (ref, { endless }) => endless.runActive && depthOf(ref) === endless.currentDepth,
-    needsPremium: (ref) => depthOf(ref) > FREE_DEPTH,
-    next: (ref) => stageRef(depthOf(ref) + 1),
-  },
+const USUAL = {
+  isAhead: () => false,
+  needsPremium: () => false,
+  next: () => undefined,
+  freeMistakeLimit: Infinity,
+  hasHints: true,
+  canReplay: true,
+  finalRecord: () => undefined,
+  tier: (solve) => PACKS.find(({ techniqueId }) => techniqueId === solve.hardestTechnique).tier,
+  bestTime: ({ totals }, { mode }) => totals.modes[mode].bestTimeMs,
+  afterLoss: () => ({}),
+  outcome: () => ({}),
 };
 
-export const MODES = Object.keys(RULES);
+export const MODE_RULES = {
+  daily: { ...USUAL, ...DAILY },
+  campaign: { ...USUAL, ...CAMPAIGN },
+  endless: { ...USUAL, ...ENDLESS },
+};
 
-export const modeOf = (ref) => MODES.find((mode) => RULES[mode].refPattern.test(ref));
+export const MODES = Object.keys(MODE_RULES);
 
-const rulesOf = (ref) => RULES[modeOf(ref)];
+export const modeOf = (ref) => MODES.find((mode) => MODE_RULES[mode].refPattern.test(ref));
+
+const rulesOf = (ref) => MODE_RULES[modeOf(ref)];
 
 export const puzzleOf = (ref, saved) => rulesOf(ref).puzzle(ref, saved);
 
-export const needsPremium = (ref) => rulesOf(ref).needsPremium(ref);
+export const isPremiumLocked = (ref, isPremium) => !isPremium && rulesOf(ref).needsPremium(ref);
 
 export const canOpen = (ref, saved, today, isPremium) =>
-  rulesOf(ref).isReached(ref, saved, today) && (isPremium || !needsPremium(ref));
+  rulesOf(ref).isReached(ref, saved, today) && !isPremiumLocked(ref, isPremium);
 
-/** The board that a solve leads on to, if there is one. */
 export const refAfter = (ref) => rulesOf(ref).next(ref);
 
 export const mistakeLimitOf = (mode, isPremium) =>
-  mode === 'campaign' && !isPremium ? FREE_MISTAKE_LIMIT : Infinity;
+  isPremium ? Infinity : MODE_RULES[mode].freeMistakeLimit;
 
-/** The date can go back under an open daily. Finishing it early would spend its streak day. */
-export const isAheadOf = ({ mode, ref }, today) => mode === 'daily' && ref > today;
+/** A daily finished before its date would be complete, and so could never count for the streak. */
+export const isAheadOf = ({ mode, ref }, today) => MODE_RULES[mode].isAhead(ref, today);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useIsPremium } from '../contexts/PremiumContext.js';
 import { useActions } from '../contexts/ProgressContext.js';
-import { needsPremium } from '../games/modes.js';
+import { isPremiumLocked } from '../games/modes.js';
 
 /** Gives `(ref, options)`, which shows that board, or the Premium screen if it needs Premium. */
 const useOpenBoard = () => {
@@ -12,7 +12,7 @@ const useOpenBoard = () => {
 
   return useCallback(
     (ref, options) => {
-      if (needsPremium(ref) && !isPremium) return navigation.navigate('Premium');
+      if (isPremiumLocked(ref, isPremium)) return navigation.navigate('Premium');
       openBoard({ ref, ...options });
       navigation.navigate('Board');
     },

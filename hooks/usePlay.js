@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useActions } from '../contexts/ProgressContext.js';
-import { SESSION_ACTIONS } from '../games/reducer.js';
+import { SESSION_INPUTS } from '../games/sudoku/session.js';
 import { createStopwatch } from '../services/clock.js';
 import { keepScreenOn } from '../services/keepAwake.js';
 import { onBoardKey } from '../services/keyboard';
@@ -22,7 +22,7 @@ const usePlay = ({ game, isPaused }, isHeld) => {
   const play = useMemo(
     () =>
       keyedBy(
-        SESSION_ACTIONS,
+        Object.keys(SESSION_INPUTS),
         (type) => (details) => actions[type]({ ...details, elapsedMs: stopwatch.read() }),
       ),
     [actions, stopwatch],

@@ -10,7 +10,7 @@ import { useLocale } from '../contexts/LocaleContext.js';
 import { useIsPremium } from '../contexts/PremiumContext.js';
 import { useActions, useSaved } from '../contexts/ProgressContext.js';
 import { stagePuzzle, stageRef, startRun } from '../games/endless/stages.js';
-import { needsPremium } from '../games/modes.js';
+import { isPremiumLocked } from '../games/modes.js';
 import useOpenBoard from '../hooks/useOpenBoard.js';
 
 const EndlessScreen = () => {
@@ -51,7 +51,7 @@ const EndlessScreen = () => {
         <Button
           testID="endless-play"
           isPrimary
-          icon={needsPremium(ref) && !isPremium ? 'lock' : 'play'}
+          icon={isPremiumLocked(ref, isPremium) ? 'lock' : 'play'}
           label={t(endless.runActive ? 'common.continue' : 'endless.start')}
           onPress={play}
         />

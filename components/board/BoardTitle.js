@@ -2,25 +2,15 @@ import { memo } from 'react';
 import { useClock } from '../../contexts/ClockContext.js';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useSaved } from '../../contexts/ProgressContext.js';
-import { LEVELS_PER_PACK, parseLevelRef } from '../../games/campaign/packs.js';
 import { recordOf } from '../../games/daily/records.js';
-import { depthOf } from '../../games/endless/stages.js';
 import useSafeWindow from '../../hooks/useSafeWindow.js';
 import IconButton from '../IconButton.js';
 import Label from '../Label.js';
+import { MODE_VIEWS } from '../modeViews.js';
 import TitleBar from '../TitleBar.js';
 
 const WARNING_MINUTES = 15;
 const NARROW_WIDTH = 360;
-
-const TITLES = {
-  daily: (ref, { fullDate }) => fullDate(ref),
-  campaign: (ref, { t }) => {
-    const place = parseLevelRef(ref);
-    return t(place.level === LEVELS_PER_PACK ? 'board.boss' : 'board.level', place);
-  },
-  endless: (ref, { t }) => t('board.depth', { depth: depthOf(ref) }),
-};
 
 const BoardTitle = ({ mode, boardRef, isActive, isPaused, setPaused }) => {
   const locale = useLocale();
@@ -31,7 +21,7 @@ const BoardTitle = ({ mode, boardRef, isActive, isPaused, setPaused }) => {
 
   return (
     <TitleBar
-      title={TITLES[mode](boardRef, locale)}
+      title={MODE_VIEWS[mode].title(boardRef, locale)}
       variant={useSafeWindow().width < NARROW_WIDTH ? 'strong' : 'title'}
       note={
         isDayEnding && (

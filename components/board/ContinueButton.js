@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../contexts/LocaleContext.js';
-import { useIsPremium } from '../../contexts/PremiumContext.js';
-import { needsPremium, refAfter } from '../../games/modes.js';
+import { useIsPremiumLocked } from '../../contexts/PremiumContext.js';
+import { refAfter } from '../../games/modes.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
-import { monthOf } from '../../utils/dates.js';
 import Button from '../Button.js';
-
-const LABELS = {
-  daily: 'result.toCalendar',
-  campaign: 'result.nextLevel',
-  endless: 'result.nextStage',
-};
+import { MODE_VIEWS } from '../modeViews.js';
 
 /** The way on from a solved board. */
 const ContinueButton = ({ game: { mode, ref }, testID }) => {
@@ -18,22 +12,17 @@ const ContinueButton = ({ game: { mode, ref }, testID }) => {
   const { t } = useLocale();
   const openBoard = useOpenBoard();
   const next = refAfter(ref);
-  const isLocked = !useIsPremium() && next && needsPremium(next);
-  const isCampaignOver = mode === 'campaign' && !next;
-
-  const goOn = () => {
-    if (next) openBoard(next);
-    else if (isCampaignOver) navigation.popTo('Campaign');
-    else navigation.popTo('Calendar', { month: monthOf(ref) });
-  };
+  const isLocked = useIsPremiumLocked(next);
+  const view = MODE_VIEWS[mode];
+  const exit = !next && view.exit(ref);
 
   return (
     <Button
       testID={testID}
       isPrimary
       icon={isLocked && 'lock'}
-      label={t(isCampaignOver ? 'common.done' : LABELS[mode])}
-      onPress={goOn}
+      label={t(exit ? exit.label : view.nextLabel)}
+      onPress={() => (exit ? navigation.popTo(exit.screen, exit.params) : openBoard(next))}
     />
   );
 };

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useSession } from '../../contexts/ProgressContext.js';
+import { MODE_RULES } from '../../games/modes.js';
 import { digitsLeft } from '../../games/sudoku/board.js';
 import Controls from './Controls.js';
 import HintPanel from './HintPanel.js';
@@ -21,7 +22,7 @@ const Panel = ({ play, layout, onGiveUp }) => {
       isNoting={isNoting}
       canUndo={game.history.length > 0}
       canRedo={game.undone.length > 0}
-      onGiveUp={game.mode === 'endless' ? onGiveUp : undefined}
+      onGiveUp={MODE_RULES[game.mode].hasHints ? undefined : onGiveUp}
     />
   );
 };

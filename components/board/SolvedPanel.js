@@ -1,4 +1,5 @@
 import { useLocale } from '../../contexts/LocaleContext.js';
+import { MODE_RULES } from '../../games/modes.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
 import { clockText } from '../../utils/durations.js';
 import Button from '../Button.js';
@@ -16,7 +17,7 @@ const SolvedPanel = ({ game }) => {
         {t('daily.solved', { time: clockText(game.elapsedMs) })}
       </Label>
       <ContinueButton testID="solved-continue" game={game} />
-      {game.mode !== 'endless' && (
+      {MODE_RULES[game.mode].canReplay && (
         <Button
           testID="board-replay"
           label={t('board.playAgain')}

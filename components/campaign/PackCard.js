@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
-import { useIsPremium } from '../../contexts/PremiumContext.js';
+import { useIsPremiumLocked } from '../../contexts/PremiumContext.js';
 import { useSaved } from '../../contexts/ProgressContext.js';
 import { isReached, progressOf, solvedCount } from '../../games/campaign/levels.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
@@ -25,7 +25,7 @@ const PackCard = ({ pack, isExpanded, onToggle }) => {
   const { t } = useLocale();
   const levels = useSaved('levels');
   const openBoard = useOpenBoard();
-  const isForSale = !useIsPremium() && pack.premium;
+  const isForSale = useIsPremiumLocked(pack.levelPuzzleIds[0]);
   const isPackReached = isReached(levels, refs[0]);
   const solved = solvedCount(levels, refs);
   const showsLevels = isExpanded && !isForSale;

@@ -1,7 +1,6 @@
 import { useLocale } from '../../contexts/LocaleContext.js';
-import { useIsPremium } from '../../contexts/PremiumContext.js';
+import { useIsPremiumLocked } from '../../contexts/PremiumContext.js';
 import { useActions } from '../../contexts/ProgressContext.js';
-import { needsPremium } from '../../games/modes.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
 import Button from '../Button.js';
 import Label from '../Label.js';
@@ -12,7 +11,7 @@ const GiveUpSheet = ({ boardRef, onClose }) => {
   const { t } = useLocale();
   const { abandonStage, endRun } = useActions();
   const openBoard = useOpenBoard();
-  const canRetry = useIsPremium() || !needsPremium(boardRef);
+  const canRetry = !useIsPremiumLocked(boardRef);
 
   const retry = () => {
     onClose();

@@ -1,9 +1,11 @@
 // `levels` holds a LevelProgress by ref, for each level with a finished attempt.
-import { LEVEL_REFS, levelBefore } from './packs.js';
+import { LEVELS_PER_PACK, LEVEL_REFS, levelBefore, parseLevelRef } from './packs.js';
 
 export const FREE_MISTAKE_LIMIT = 3;
 
 const UNTRIED = { solved: false, bestTimeMs: null, attempts: 0 };
+
+export const isBoss = (ref) => parseLevelRef(ref).level === LEVELS_PER_PACK;
 
 export const progressOf = (levels, ref) => levels[ref] ?? UNTRIED;
 

@@ -1,3 +1,4 @@
+import { keyedBy } from '../../utils/collections.js';
 import { NO_STREAK } from '../daily/streak.js';
 import { NO_RUN } from '../endless/stages.js';
 import { NO_ENTITLEMENT } from '../premium/entitlement.js';
@@ -13,6 +14,7 @@ export const NOTHING_SAVED = {
     autoRemoveNotes: true,
     highlight: true,
     guide: false,
+    digitFirst: false,
     language: null,
     seenLessons: [],
   },
@@ -29,3 +31,11 @@ export const NOTHING_SAVED = {
 };
 
 export const KEPT_ON_RESET = ['endless', 'entitlement'];
+
+/** The reducer's actions that replace all that is saved. */
+export const WHOLE_SAVE_ACTIONS = {
+  resetProgress: ({ saved }) => ({
+    saved: { ...NOTHING_SAVED, ...keyedBy(KEPT_ON_RESET, (part) => saved[part]) },
+    session: null,
+  }),
+};

@@ -1,29 +1,14 @@
 // What a solve changes in the saved progress. Live play and recovery from the log share it.
-import { countAttempt, progressOf } from '../campaign/levels.js';
 import { awardBadges } from '../daily/badges.js';
-import { completeDate } from '../daily/records.js';
 import { updateStreak } from '../daily/streak.js';
-import { depthOf, passStage } from '../endless/stages.js';
+import { MODE_RULES } from '../modes.js';
 import { updateProfile } from '../stats/profile.js';
-import { bestTimeAfter, countSolve } from '../stats/totals.js';
-
-const MODE_CHANGES = {
-  daily: ({ dailies }, { ref, date, timeMs }) => ({
-    dailies: completeDate(dailies, ref, date, timeMs),
-  }),
-  campaign: ({ levels }, solve) => ({
-    levels: countAttempt(levels, solve.ref, {
-      solved: true,
-      bestTimeMs: bestTimeAfter(progressOf(levels, solve.ref).bestTimeMs, solve),
-    }),
-  }),
-  endless: ({ endless }, { ref }) => ({ endless: passStage(endless, depthOf(ref)) }),
-};
+import { countSolve } from '../stats/totals.js';
 
 /** Completes the date, the level or the stage. */
 export const advanceMode = (saved, solve) => ({
   ...saved,
-  ...MODE_CHANGES[solve.mode](saved, solve),
+  ...MODE_RULES[solve.mode].afterSolve(saved, solve),
 });
 
 const TALLIES = { totals: countSolve, profile: updateProfile };

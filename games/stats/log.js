@@ -15,6 +15,10 @@ export const logSolve = (log, solve) => {
   return { ...log, [month]: [...(log[month] ?? []), solve] };
 };
 
+/** A hinted solve sets no best time. */
+export const bestTimeAfter = (bestTimeMs, { timeMs, hintsUsed }) =>
+  hintsUsed ? bestTimeMs : Math.min(bestTimeMs ?? Infinity, timeMs);
+
 /** In the order of play. */
 export const loggedSolves = (log) =>
   Object.values(log)

@@ -2,8 +2,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { keyedBy } from '../../utils/collections.js';
-import { PACKS, TIERS, packOf } from '../campaign/packs.js';
-import { MODES } from '../modes.js';
+import { TIERS } from '../campaign/packs.js';
+import { MODES, MODE_RULES } from '../modes.js';
+import { bestTimeAfter } from './log.js';
 
 /** Where each band of the time distribution starts, in minutes. */
 export const TIME_BANDS = [0, 5, 10, 20];
@@ -14,15 +15,6 @@ export const NO_TOTALS = {
   tiers: keyedBy(TIERS, () => TIME_BANDS.map(() => 0)),
   lastSerial: 0,
 };
-
-/** A hinted solve sets no best time. */
-export const bestTimeAfter = (bestTimeMs, { timeMs, hintsUsed }) =>
-  hintsUsed ? bestTimeMs : Math.min(bestTimeMs ?? Infinity, timeMs);
-
-const tierOf = ({ mode, ref, hardestTechnique }) =>
-  mode === 'campaign'
-    ? packOf(ref).tier
-    : PACKS.find(({ techniqueId }) => techniqueId === hardestTechnique).tier;
 
 /** `ending` is a finished game's state: solved, failed or abandoned. */
 export const countEnding = (totals, technique, ending) => {
@@ -38,7 +30,7 @@ export const countEnding = (totals, technique, ending) => {
 
 export const countSolve = (totals, solve) => {
   const { solved, timeMs, bestTimeMs, mistakes } = totals.modes[solve.mode];
-  const tier = tierOf(solve);
+  const tier = MODE_RULES[solve.mode].tier(solve);
   const band = TIME_BANDS.filter((from) => solve.timeMs >= from * millisecondsInMinute).length - 1;
   return {
     ...countEnding(totals, solve.hardestTechnique, 'solved'),

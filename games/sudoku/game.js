@@ -13,6 +13,9 @@ export const newGame = ({ mode, ref, puzzle }, { id, now, today }) => ({
   ref,
   cells: puzzle.givens,
   notes: Array(CELL_COUNT).fill(0),
+  struck: Array(CELL_COUNT).fill(0),
+  isNoting: false,
+  lastHint: null,
   mistakes: 0,
   elapsedMs: 0,
   history: [],
@@ -24,6 +27,10 @@ export const newGame = ({ mode, ref, puzzle }, { id, now, today }) => ({
   notesUsed: 0,
   hintsUsed: 0,
 });
+
+/** Whether it holds a digit or note of the player's. A board that was only looked at does not. */
+export const isBegun = (game, { givens }) =>
+  game.cells !== givens || game.notes.some(Boolean) || game.struck.some(Boolean);
 
 const applyMoves = (game, moves, side) => {
   const cells = [...game.cells];

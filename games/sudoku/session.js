@@ -1,6 +1,7 @@
 // A game together with what the player is doing on it: selection, notes mode, pause and hint.
 // Every input returns the same session when it has no effect.
 import { findHint } from '../../engine/hints.js';
+import { MODE_RULES } from '../modes.js';
 import { completeUnitsAt, stepFrom } from './board.js';
 import { eraseCell, fillNotes, placeDigit, redo, toggleNote, undo } from './game.js';
 
@@ -38,7 +39,7 @@ const erase = (session, cell) =>
 
 const openHint = (session) => {
   const { game, puzzle } = session;
-  if (game.mode === 'endless') return session;
+  if (!MODE_RULES[game.mode].hasHints) return session;
   return {
     ...session,
     game: { ...game, hintsUsed: game.hintsUsed + 1 },

@@ -37,7 +37,7 @@ const move = (kind, value) =>
 const moveGroups = v.array(
   v.array(
     v.variant('kind', [
-      move(v.literal('note'), mask),
+      move(v.picklist(['note', 'strike']), mask),
       move(v.picklist(['digit', 'erase']), between(0, 9)),
     ]),
   ),
@@ -50,6 +50,9 @@ const game = v.pipe(
     ref: v.string(),
     cells: textThat((text) => /^\d{81}$/.test(text)),
     notes: listOf(mask, CELL_COUNT),
+    struck: v.optional(listOf(mask, CELL_COUNT), () => Array(CELL_COUNT).fill(0)),
+    isNoting: v.optional(flag, false),
+    lastHint: v.optional(v.nullable(v.object({ key: v.string(), page: count })), null),
     mistakes: count,
     elapsedMs: count,
     history: moveGroups,
@@ -112,6 +115,7 @@ export const PARTS = {
       autoRemoveNotes: flag,
       highlight: flag,
       guide: flag,
+      digitFirst: v.optional(flag, false),
       language: v.nullable(v.string()),
       seenLessons: v.array(technique),
     }),

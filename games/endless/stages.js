@@ -1,4 +1,4 @@
-import STAGE_POOL from '../../data/endless.json' with { type: 'json' };
+import { puzzleAt, ratingsOf } from '../../data/boards.js';
 
 export const NO_RUN = { currentDepth: 1, bestDepth: 0, runActive: false, runsStarted: 0 };
 
@@ -14,8 +14,12 @@ const ratingAt = (depth) => Math.min(100, 20 + 2 * depth);
 const RUN_STRIDE = 23;
 
 export const stagePuzzle = (depth, { runsStarted }) => {
-  const boards = STAGE_POOL.filter(({ rating }) => rating === ratingAt(depth));
-  return boards[(runsStarted * RUN_STRIDE + depth) % boards.length];
+  const rating = ratingAt(depth);
+  // The set is in order of rating.
+  const first = ratingsOf('endless').indexOf(rating);
+  const count = ratingsOf('endless').lastIndexOf(rating) - first + 1;
+  const turn = (runsStarted * RUN_STRIDE + depth) % count;
+  return puzzleAt('endless', first + turn, `e${rating}-${turn + 1}`);
 };
 
 export const startRun = (endless) =>

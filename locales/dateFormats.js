@@ -1,15 +1,44 @@
 import { dayOfMonth, weekdayOf } from '../utils/dates.js';
 
-/** Names of months and days come from the language file: Intl would change digits and calendar. */
-export const dateFormats = (t) => {
+// These languages write the first of a month as an ordinal, and every other day as a plain number.
+const FIRST_OF_MONTH = { fr: '1er', it: '1º', 'pt-BR': '1º' };
+
+// English has one language file, which puts the day first. These regions put the month first.
+const MONTH_FIRST_REGION = /[-_](US|CA|PH)\b/i;
+const MONTH_FIRST = {
+  dayAndMonth: ({ month, day, year }) => [`${month} ${day}`, year],
+  full: ({ weekday, month, day, year }) => [weekday, `${month} ${day}`, year],
+};
+
+const yearOf = (key) => key.slice(0, 4);
+
+/**
+ * Names of months and days come from the language file: Intl would change digits and calendar.
+ * `deviceTag` is the device's first language, such as `en-US`.
+ */
+export const dateFormats = (t, language, deviceTag = '') => {
+  const isMonthFirst = language === 'en' && MONTH_FIRST_REGION.test(deviceTag);
   const monthName = (form, key) => t(`dates.${form}`)[Number(key.slice(5, 7)) - 1];
-  const dayValues = (date) => ({ day: dayOfMonth(date), month: monthName('monthsInDate', date) });
+
+  const write = (form, date, { withYear = false } = {}) => {
+    const weekday = t('dates.weekdays')[weekdayOf(date)];
+    const day = (dayOfMonth(date) === 1 && FIRST_OF_MONTH[language]) || dayOfMonth(date);
+    const month = monthName('monthsInDate', date);
+    const year = withYear && yearOf(date);
+    return isMonthFirst
+      ? MONTH_FIRST[form]({ weekday, day, month, year }).filter(Boolean).join(', ')
+      : t(`dates.${form}`, {
+          weekday,
+          day,
+          month: year ? t('dates.monthAndYear', { month, year }) : month,
+        });
+  };
+
   return {
-    dayAndMonth: (date) => t('dates.dayAndMonth', dayValues(date)),
-    fullDate: (date) =>
-      t('dates.full', { ...dayValues(date), weekday: t('dates.weekdays')[weekdayOf(date)] }),
+    dayAndMonth: (date, options) => write('dayAndMonth', date, options),
+    fullDate: (date, options) => write('full', date, options),
     monthAndYear: (month) =>
-      t('dates.monthAndYear', { month: monthName('months', month), year: month.slice(0, 4) }),
+      t('dates.monthAndYear', { month: monthName('months', month), year: yearOf(month) }),
     shortWeekday: (weekday) => t('dates.shortWeekdays')[weekday],
     duration: (minutes) =>
       minutes < 60

@@ -23,7 +23,7 @@ const Label = ({
   children,
   ...rest
 }) => {
-  const { colors, text } = useTheme();
+  const { colors, text, isLargeText } = useTheme();
   const { language, direction } = useLocale();
   const look = {
     color: colors[tone],
@@ -35,9 +35,15 @@ const Label = ({
     ...(text[variant].fontSize > maxSize && resized(text[variant], maxSize)),
   };
 
-  // The theme has applied the player's text size already.
   return (
-    <Text allowFontScaling={false} {...rest} style={[text[variant], look, style]}>
+    <Text
+      // The theme has applied the player's text size already.
+      allowFontScaling={false}
+      // Android ignores the soft hyphens in long words unless it is asked to hyphenate.
+      android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
+      {...rest}
+      style={[text[variant], look, style]}
+    >
       {variant === 'caption' ? children.toLocaleUpperCase(language) : children}
     </Text>
   );

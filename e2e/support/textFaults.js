@@ -1,10 +1,22 @@
-/** Runs in the page. Names each visible text that is cut off or lies over another. */
+/**
+ * Runs in the page. Names each visible text that is cut off or lies over another, and each word that
+ * is split between lines with no hyphen.
+ */
 export const findTextFaults = () => {
   const SLACK = 1.5;
+  // Letters that belong on one line. A hyphen, soft or hard, ends them, and Chinese, Japanese and
+  // Korean may break between any two characters.
+  const UNBROKEN = /(?:(?![\p{scx=Han}\p{scx=Hira}\p{scx=Kana}\p{scx=Hang}])[\p{L}\p{M}\p{N}])+/gu;
   const scope =
     document.querySelector('[role="dialog"], [aria-modal]') ?? document.getElementById('root');
   const scrolls = (element, axis) =>
     /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`]);
+  const boxesOf = (node, start, length) => {
+    const range = document.createRange();
+    range.setStart(node, start);
+    range.setEnd(node, start + length);
+    return [...range.getClientRects()];
+  };
   const faults = [];
   const lines = [];
 
@@ -14,13 +26,16 @@ export const findTextFaults = () => {
     const text = node.textContent.trim();
     const holder = node.parentElement;
     if (!text || holder.closest('svg, [data-testid^="cell-"]')) continue;
+    for (const word of node.textContent.matchAll(UNBROKEN)) {
+      // The last box of each: after a soft hyphen, the first is the hyphen on the line above.
+      const first = boxesOf(node, word.index, 1).at(-1);
+      const last = boxesOf(node, word.index, word[0].length).at(-1);
+      if (first && last.top - first.top > first.height / 2) faults.push(`split: ${word[0]}`);
+    }
     // Word by word, since a space may hang past the end of its line.
-    const boxes = [...node.textContent.matchAll(/\S+/g)].flatMap(({ 0: word, index }) => {
-      const range = document.createRange();
-      range.setStart(node, index);
-      range.setEnd(node, index + word.length);
-      return [...range.getClientRects()];
-    });
+    const boxes = [...node.textContent.matchAll(/\S+/g)].flatMap((word) =>
+      boxesOf(node, word.index, word[0].length),
+    );
     const halfLine = parseFloat(getComputedStyle(holder).fontSize) * 0.4;
 
     for (const { left, right, top, bottom, width } of boxes) {

@@ -4,6 +4,12 @@ region.setAttribute('aria-live', 'polite');
 region.style.cssText = 'position:fixed;top:0;width:1px;height:1px;overflow:hidden;opacity:0';
 document.body.append(region);
 
+const KEPT_MS = 5000;
+
+// A line each, so that none replaces another and the same words twice are spoken twice.
 export const announce = (text) => {
-  region.textContent = text;
+  const line = document.createElement('div');
+  line.textContent = text;
+  region.append(line);
+  setTimeout(() => line.remove(), KEPT_MS);
 };

@@ -6,4 +6,4 @@ import place from '../assets/sounds/place.wav';
 import solved from '../assets/sounds/solved.wav';
 import unit from '../assets/sounds/unit.wav';
 
-export default { erase, mistake, note, place, solved, unit };
+export const loadSoundSources = async () => ({ erase, mistake, note, place, solved, unit });

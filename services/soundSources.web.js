@@ -1,5 +1,7 @@
-// Part of the bundle, so that a page that has shown Home needs the network no more.
-import DATA_URLS from '../assets/sounds/dataUrls.json' with { type: 'json' };
 import { keyedBy } from '../utils/collections.js';
 
-export default keyedBy(Object.keys(DATA_URLS), (name) => ({ uri: DATA_URLS[name] }));
+/** Data URLs, because an audio element asks for byte ranges, which the offline cache cannot give. */
+export const loadSoundSources = async () => {
+  const { default: urls } = await import('../assets/sounds/dataUrls.json');
+  return keyedBy(Object.keys(urls), (name) => ({ uri: urls[name] }));
+};

@@ -12,6 +12,7 @@ export const resetDevice = () =>
     appStateListeners: new Set(),
     awakeTags: new Set(),
     audioMode: undefined,
+    announcements: [],
     playSound: jest.fn(async () => {}),
     vibrate: jest.fn(async () => {}),
   });

@@ -1,4 +1,6 @@
-import { AppState } from 'react-native';
+import { readdirSync } from 'node:fs';
+import { join, parse } from 'node:path';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { device as mockDevice, resetDevice } from './device.js';
 
 resetDevice();
@@ -23,9 +25,13 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 
+// Jest gives every asset the same id, so each sound is known by its file's name instead.
+const SOUNDS = join(__dirname, '../../assets/sounds');
+for (const file of readdirSync(SOUNDS)) jest.doMock(join(SOUNDS, file), () => parse(file).name);
+
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async (mode) => (mockDevice.audioMode = mode),
-  createAudioPlayer: () => ({ seekTo: async () => {}, play: () => mockDevice.playSound() }),
+  createAudioPlayer: (name) => ({ seekTo: async () => {}, play: () => mockDevice.playSound(name) }),
 }));
 
 jest.mock('expo-haptics', () => ({
@@ -33,16 +39,23 @@ jest.mock('expo-haptics', () => ({
   selectionAsync: () => mockDevice.vibrate('selection'),
   impactAsync: (style) => mockDevice.vibrate(style),
   notificationAsync: (type) => mockDevice.vibrate(type),
+  performAndroidHapticsAsync: (effect) => mockDevice.vibrate(effect),
 }));
+
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async (tag) => mockDevice.awakeTags.add(tag),
   deactivateKeepAwake: async (tag) => mockDevice.awakeTags.delete(tag),
 }));
 
-AppState.addEventListener = (_, listener) => {
+AccessibilityInfo.announceForAccessibilityWithOptions = (text) => {
+  mockDevice.announcements.push(text);
+};
+
+AppState.addEventListener = (type, listener) => {
   const { appStateListeners } = mockDevice;
-  appStateListeners.add(listener);
+  if (type === 'change') appStateListeners.add(listener);
   return { remove: () => appStateListeners.delete(listener) };
 };
 

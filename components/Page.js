@@ -9,7 +9,7 @@ import UnsavedNotice from './UnsavedNotice.js';
  * A screen's ground: a centred column in the safe area, which scrolls between `header` and `footer`
  * if it must. With `isText` it holds no button, so it takes focus itself for a keyboard to scroll it.
  */
-const Page = ({ header, footer, style, isText, children }) => {
+const Page = ({ header, footer, style, isText, scrollRef, children }) => {
   const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeArea = {
@@ -23,8 +23,11 @@ const Page = ({ header, footer, style, isText, children }) => {
       <UnsavedNotice />
       {header && <View style={styles.column}>{header}</View>}
       <ScrollView
+        ref={scrollRef}
         tabIndex={isText ? 0 : undefined}
         alwaysBounceVertical={false}
+        // Otherwise it takes a tap meant for a button, even one in a sheet, to close the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content, style]}
       >
         {children}

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -7,13 +8,14 @@ import Directed from './Directed.js';
 
 /** What surrounds every screen. */
 const Shell = ({ children }) => {
-  const { colors } = useTheme();
+  const barIcons = useTheme().colors.isDark ? 'light' : 'dark';
 
   useEffect(() => SplashScreen.hide(), []);
 
   return (
     <Directed style={styles.fill}>
-      <StatusBar style={colors.isDark ? 'light' : 'dark'} />
+      <StatusBar style={barIcons} />
+      <NavigationBar style={barIcons} />
       {children}
     </Directed>
   );

@@ -1,4 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../contexts/LocaleContext.js';
@@ -10,28 +11,58 @@ import IconButton from '../IconButton.js';
 import Label from '../Label.js';
 import Row from '../Row.js';
 import TapArea from '../TapArea';
+import UnsavedNotice from '../UnsavedNotice.js';
+
+// Left to itself, a Modal turns an iPhone upright.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
+/** False while the screen is covered or sliding: iOS may never present a Modal mounted then. */
+const useIsScreenInPlace = () => {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [hasArrived, setHasArrived] = useState(true);
+
+  useEffect(
+    () => navigation.addListener('transitionStart', () => setHasArrived(false)),
+    [navigation],
+  );
+  useEffect(
+    () => navigation.addListener('transitionEnd', ({ data }) => setHasArrived(!data.closing)),
+    [navigation],
+  );
+
+  return isFocused && hasArrived;
+};
 
 /** A bottom sheet. It steps aside while another screen covers its own. `footer` never scrolls. */
 const Sheet = ({ testID, title, onClose, footer, children }) => {
   const styles = useStyles();
   const { t } = useLocale();
-  const insets = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
-  if (!useIsFocused()) return null;
+  if (!useIsScreenInPlace()) return null;
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       animationType={animation}
       aria-label={title}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Directed style={[styles.room, { paddingTop: insets.top + SPACE.xl }]}>
+        <Directed
+          // VoiceOver's escape gesture climbs the native views, so this one must stay among them.
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[styles.room, { paddingTop: top, paddingHorizontal: Math.max(left, right) }]}
+        >
           <TapArea aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View testID={testID} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <UnsavedNotice />
+          <View style={styles.gap} />
+          <View testID={testID} style={[styles.sheet, { paddingBottom: bottom }]}>
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
@@ -61,7 +92,8 @@ const Sheet = ({ testID, title, onClose, footer, children }) => {
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  room: { flex: 1, justifyContent: 'flex-end' },
+  room: { flex: 1 },
+  gap: { flexGrow: 1, minHeight: SPACE.xl, pointerEvents: 'none' },
   sheet: {
     flexShrink: 1,
     alignSelf: 'center',

@@ -13,3 +13,5 @@ export const announce = (text) => {
   region.append(line);
   setTimeout(() => line.remove(), KEPT_MS);
 };
+
+export const groupProps = (role, label) => ({ role, 'aria-label': label });

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import CrashNotice from './components/CrashNotice.js';
 import ErrorBoundary from './components/ErrorBoundary.js';
+import LanguageGate from './components/LanguageGate.js';
 import ReadGate from './components/ReadGate.js';
 import Shell from './components/Shell.js';
 import AppProviders from './contexts/AppProviders.js';
@@ -30,7 +31,9 @@ const App = () => {
       <ErrorBoundary key={openings} fallback={(leave) => inApp(<CrashNotice onLeave={leave} />)}>
         {inApp(
           <ReadGate isWhollyRead={vault.isWhollyRead} onRetry={reopen}>
-            <Navigator />
+            <LanguageGate>
+              <Navigator />
+            </LanguageGate>
           </ReadGate>,
         )}
       </ErrorBoundary>

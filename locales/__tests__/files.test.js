@@ -1,5 +1,6 @@
 import * as pluralCategories from 'make-plural/pluralCategories';
 import { LANGUAGES } from '../languages.js';
+import { TEXTS } from '../texts.js';
 
 const isPlural = (value) => typeof value === 'object' && 'other' in value;
 
@@ -15,10 +16,10 @@ const textsOf = (value) => (typeof value === 'string' ? [value] : Object.values(
 const placeholdersOf = (text) => [...new Set(text.match(/%\{\w+\}/g))].sort();
 const withoutCount = (placeholders) => placeholders.filter((name) => name !== '%{count}');
 
-const english = new Map(entriesOf(LANGUAGES.en.load()));
+const english = new Map(entriesOf(TEXTS.en.get()));
 
 describe.each(Object.keys(LANGUAGES))('the %s file', (language) => {
-  const entries = () => entriesOf(LANGUAGES[language].load());
+  const entries = () => entriesOf(TEXTS[language].get());
 
   test('has every key and no others', () => {
     expect([...new Map(entries()).keys()].sort()).toEqual([...english.keys()].sort());

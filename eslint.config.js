@@ -71,7 +71,7 @@ export default [
     },
   },
   {
-    files: ['scripts/**', 'bench/**', 'e2e/**', 'phone/**', '*.config.js'],
+    files: ['scripts/**', 'bench/**', 'e2e/**', 'phone/**', 'plugins/**', '*.config.js'],
     languageOptions: { globals: globals.node },
   },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },

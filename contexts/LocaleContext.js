@@ -19,7 +19,8 @@ export const useLanguageFailure = () => useContext(FailureContext);
 export const LocaleProvider = ({ children }) => {
   // Asks again on waking: Android can change the language with no restart.
   useClock();
-  const wanted = chooseLanguage(useSaved('settings').language, deviceLanguageTags());
+  const deviceTags = deviceLanguageTags();
+  const wanted = chooseLanguage(useSaved('settings').language, deviceTags);
   const { value: texts, failure } = usePiece(TEXTS[wanted]);
 
   // The last language stays until the next has arrived. At launch, nothing is shown until then.
@@ -27,7 +28,11 @@ export const LocaleProvider = ({ children }) => {
   if (texts && arrived !== wanted) setArrived(wanted);
   if (failure && !arrived) setArrived('en');
 
-  const translator = useMemo(() => arrived && createTranslator(arrived), [arrived]);
+  const [deviceTag] = deviceTags;
+  const translator = useMemo(
+    () => arrived && createTranslator(arrived, deviceTag),
+    [arrived, deviceTag],
+  );
   if (!translator) return null;
 
   return (

@@ -4,12 +4,12 @@ import { LANGUAGES } from './languages.js';
 import { TEXTS } from './texts';
 
 /** On the web, the language's texts must have arrived. */
-export const createTranslator = (language) => {
+export const createTranslator = (language, deviceTag) => {
   const { pluralizer, direction = 'ltr', usesSystemFont = false } = LANGUAGES[language];
   const texts = TEXTS[language].get();
   const i18n = new I18n({ [language]: texts }, { locale: language, defaultLocale: language });
   i18n.pluralization.register(language, pluralRule({ pluralizer, includeZero: false }));
 
   const t = (key, values) => i18n.t(key, values);
-  return { language, direction, usesSystemFont, t, ...dateFormats(t) };
+  return { language, direction, usesSystemFont, t, ...dateFormats(t, language, deviceTag) };
 };

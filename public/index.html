@@ -38,12 +38,15 @@
       }
     </style>
     <script>
-      try {
-        document.documentElement.dataset.theme = JSON.parse(
-          localStorage.getItem('sudoku/settings'),
-        ).data.theme;
-      } catch {
-        // No settings can be read, so the theme is the default.
+      {
+        let theme;
+        try {
+          theme = JSON.parse(localStorage.getItem('sudoku/settings')).data.theme;
+        } catch {
+          // No settings can be read, so the theme follows the device.
+        }
+        theme ??= matchMedia('(prefers-color-scheme: dark)').matches ? 'calmDark' : 'warmLight';
+        document.documentElement.dataset.theme = theme;
       }
     </script>
   </head>

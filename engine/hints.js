@@ -1,7 +1,10 @@
-import { applyDeduction, copyGrid, gridOf } from './grid.js';
+import { bitOf, digitAt, digitsOf } from './candidates.js';
+import { applyDeduction, copyGrid, eliminate, gridOf } from './grid.js';
 import { easiestDeductions, recheck } from './solver.js';
 import { tablesOf } from './tables.js';
 import { CELLS, FIRST_BOX, UNITS, UNITS_OF } from './units.js';
+
+export const NOTHING_STRUCK = CELLS.map(() => 0);
 
 const singlesOn = (grid) => easiestDeductions(grid, 'hiddenSingle');
 
@@ -82,18 +85,35 @@ function prune(start, steps) {
   return steps;
 }
 
+/** `struck`, a mask of digits for each cell, with all that these steps eliminate added to it. */
+export function struckAfter(struck, steps) {
+  const masks = struck.slice();
+  for (const { eliminations } of steps) {
+    for (const { cell, digit } of eliminations) masks[cell] |= bitOf(digit);
+  }
+  return masks;
+}
+
 /**
- * What to show a player whose digits are `board`:
- *   { wrongCell }  a digit there is wrong
- *   { steps }      the deductions that lead to the next placement, which is the last of them. Each
- *                  carries the `candidates` that stand just before it.
- *   null           the board is solved
+ * The Hint for a player whose digits are `board` and who has ruled out `struck`. It is one of:
+ *   { wrongCell }   the digit there is wrong
+ *   { struckCell }  the answer there has been ruled out
+ *   { steps }       the Deductions that lead to the next placement, which is the last of them.
+ *                   Each also has `candidates`, the mask for each cell just before it.
+ *   null            the board is solved
  */
-export function findHint(board, { solution, hardestTechnique }) {
+export function findHint(board, { solution, hardestTechnique }, struck = NOTHING_STRUCK) {
   if (board === solution) return null;
   const wrongCell = CELLS.find((cell) => board[cell] !== '0' && board[cell] !== solution[cell]);
   if (wrongCell !== undefined) return { wrongCell };
 
+  const narrowed = CELLS.filter((cell) => struck[cell] !== 0 && board[cell] === '0');
+  const struckCell = narrowed.find((cell) => struck[cell] & bitOf(digitAt(solution, cell)));
+  if (struckCell !== undefined) return { struckCell };
+
   const grid = gridOf(board);
+  for (const cell of narrowed) {
+    for (const digit of digitsOf(struck[cell])) eliminate(grid, cell, digit);
+  }
   return { steps: prune(grid, runToPlacement(grid, hardestTechnique)) };
 }

@@ -19,9 +19,10 @@ const yearOf = (key) => key.slice(0, 4);
 export const dateFormats = (t, language, deviceTag = '') => {
   const isMonthFirst = language === 'en' && MONTH_FIRST_REGION.test(deviceTag);
   const monthName = (form, key) => t(`dates.${form}`)[Number(key.slice(5, 7)) - 1];
+  const weekdayName = (date) => t('dates.weekdays')[weekdayOf(date)];
 
   const write = (form, date, { withYear = false } = {}) => {
-    const weekday = t('dates.weekdays')[weekdayOf(date)];
+    const weekday = weekdayName(date);
     const day = (dayOfMonth(date) === 1 && FIRST_OF_MONTH[language]) || dayOfMonth(date);
     const month = monthName('monthsInDate', date);
     const year = withYear && yearOf(date);
@@ -39,6 +40,7 @@ export const dateFormats = (t, language, deviceTag = '') => {
     fullDate: (date, options) => write('full', date, options),
     monthAndYear: (month) =>
       t('dates.monthAndYear', { month: monthName('months', month), year: yearOf(month) }),
+    weekdayName,
     shortWeekday: (weekday) => t('dates.shortWeekdays')[weekday],
     duration: (minutes) =>
       minutes < 60

@@ -5,11 +5,15 @@ import { useLocale } from '../../contexts/LocaleContext.js';
 import { useActions } from '../../contexts/ProgressContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
+import useAnnouncement from '../../hooks/useAnnouncement.js';
 import { RADIUS, SPACE } from '../../theme/spacing.js';
-import { isSameWord } from '../../utils/text.js';
+import { isSameWord, isStartOfWord } from '../../utils/text.js';
 import Button from '../Button.js';
 import Label from '../Label.js';
 import Sheet from './Sheet.js';
+
+// Every keyboard can type this one.
+const LATIN_WORD = 'RESET';
 
 const ResetSheet = ({ onClose }) => {
   const styles = useStyles();
@@ -20,6 +24,11 @@ const ResetSheet = ({ onClose }) => {
   const [typed, setTyped] = useState('');
   const word = t('settings.resetWord');
   const prompt = t('settings.resetPrompt', { word });
+  const words = [word, LATIN_WORD];
+  const isConfirmed = words.some((each) => isSameWord(typed, each));
+  const isMistyped = !words.some((each) => isStartOfWord(typed, each));
+  const mismatch = isMistyped && t('settings.resetMismatch', { word });
+  useAnnouncement(mismatch);
 
   const reset = () => {
     resetProgress();
@@ -42,12 +51,17 @@ const ResetSheet = ({ onClose }) => {
         keyboardAppearance={colors.isDark ? 'dark' : 'light'}
         style={[text.body, styles.input]}
       />
+      {mismatch && (
+        <Label testID="reset-mismatch" variant="small" tone="wrong">
+          {mismatch}
+        </Label>
+      )}
       <Button
         testID="reset-confirm"
         isPrimary
         isDanger
         label={t('settings.reset')}
-        disabled={!isSameWord(typed, word)}
+        disabled={!isConfirmed}
         onPress={reset}
       />
       <Button label={t('common.cancel')} onPress={onClose} />

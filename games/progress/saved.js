@@ -8,7 +8,7 @@ import { NO_TOTALS } from '../stats/totals.js';
 /** Everything that outlives a launch, as it is on a fresh install. */
 export const NOTHING_SAVED = {
   settings: {
-    theme: 'warmLight',
+    theme: null,
     sound: true,
     haptics: true,
     autoRemoveNotes: true,

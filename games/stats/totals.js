@@ -11,7 +11,12 @@ export const TIME_BANDS = [0, 5, 10, 20];
 
 export const NO_TOTALS = {
   modes: keyedBy(MODES, () => ({ solved: 0, timeMs: 0, bestTimeMs: null, mistakes: 0 })),
-  techniques: keyedBy(TECHNIQUE_IDS, () => ({ solved: 0, failed: 0, abandoned: 0 })),
+  techniques: keyedBy(TECHNIQUE_IDS, () => ({
+    solved: 0,
+    failed: 0,
+    abandoned: 0,
+    bestTimeMs: null,
+  })),
   tiers: keyedBy(TIERS, () => TIME_BANDS.map(() => 0)),
   lastSerial: 0,
 };
@@ -32,8 +37,17 @@ export const countSolve = (totals, solve) => {
   const { solved, timeMs, bestTimeMs, mistakes } = totals.modes[solve.mode];
   const tier = MODE_RULES[solve.mode].tier(solve);
   const band = TIME_BANDS.filter((from) => solve.timeMs >= from * millisecondsInMinute).length - 1;
+  const technique = totals.techniques[solve.hardestTechnique];
   return {
-    ...countEnding(totals, solve.hardestTechnique, 'solved'),
+    ...totals,
+    techniques: {
+      ...totals.techniques,
+      [solve.hardestTechnique]: {
+        ...technique,
+        solved: technique.solved + 1,
+        bestTimeMs: bestTimeAfter(technique.bestTimeMs, solve),
+      },
+    },
     modes: {
       ...totals.modes,
       [solve.mode]: {

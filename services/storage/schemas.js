@@ -75,6 +75,8 @@ const dailyRecords = tableOf(
     completedOn: date,
     timeMs: count,
     countsForStreak: flag,
+    mistakes: v.optional(count),
+    hintsUsed: v.optional(count),
   }),
 );
 
@@ -109,7 +111,7 @@ const solveRows = v.array(
 export const PARTS = {
   settings: {
     schema: v.object({
-      theme: v.string(),
+      theme: v.nullable(v.string()),
       sound: flag,
       haptics: flag,
       autoRemoveNotes: flag,
@@ -154,7 +156,15 @@ export const PARTS = {
         MODES,
         v.object({ solved: count, timeMs: count, bestTimeMs: v.nullable(count), mistakes: count }),
       ),
-      techniques: each(TECHNIQUE_IDS, each(['solved', 'failed', 'abandoned'], count)),
+      techniques: each(
+        TECHNIQUE_IDS,
+        v.object({
+          solved: count,
+          failed: count,
+          abandoned: count,
+          bestTimeMs: v.optional(v.nullable(count), null),
+        }),
+      ),
       tiers: each(TIERS, listOf(count, TIME_BANDS.length)),
       lastSerial: count,
     }),
@@ -173,6 +183,7 @@ export const PARTS = {
       expiresAt: v.nullable(instant),
       lifetime: flag,
       lastVerifiedAt: v.nullable(instant),
+      standing: v.optional(v.picklist(['held', 'ended', 'lapsed']), 'held'),
     }),
   },
 };

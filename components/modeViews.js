@@ -1,34 +1,57 @@
 import { isBoss } from '../games/campaign/levels.js';
 import { parseLevelRef } from '../games/campaign/packs.js';
+import { isOverdue } from '../games/daily/mode.js';
 import { depthOf } from '../games/endless/stages.js';
-import { monthOf } from '../utils/dates.js';
+import { monthOf, yearOf } from '../utils/dates.js';
+
+const WARNING_MINUTES = 15;
+
+const dateTitle = (date, { fullDate, dayAndMonth }, today) =>
+  yearOf(date) === yearOf(today) ? fullDate(date) : dayAndMonth(date, { withYear: true });
+
+const levelTitle = (ref, { t }) =>
+  t(isBoss(ref) ? 'board.boss' : 'board.level', parseLevelRef(ref));
+
+const midnightWarning = (game, { t, duration }, { today, minutesLeft }) => {
+  if (isOverdue(game, today)) return t('board.dayEnded');
+  const isDayEnding = game.ref === today && minutesLeft <= WARNING_MINUTES;
+  return isDayEnding && t('board.lastMinutes', { time: duration(minutesLeft) });
+};
 
 /**
  * All that the screens show differently for each mode:
- *   title(ref, locale)  the Board's title
- *   opensLesson         whether a new technique's lesson opens over the board, or is only offered
- *   nextLabel           the words for going on to the next board
- *   exit(ref)           where a solve leads when there is no next board, and the words for that
+ *   title(ref, locale, today)     the Board's title
+ *   warning(game, locale, clock)  a line under that title while the board is unsolved, if any
+ *   opensLesson                   whether a new technique's lesson opens over the board, or is offered
+ *   bestKind(session, locale)     names the boards among which a time is the best
+ *   canShare                      whether the result can be shared
+ *   nextLabel                     the words for going on to the next board
+ *   exit(ref)                     where a solve leads when there is no next board, and the words for it
  */
 export const MODE_VIEWS = {
   daily: {
-    title: (ref, { fullDate }) => fullDate(ref),
+    title: dateTitle,
+    warning: midnightWarning,
     opensLesson: false,
+    bestKind: ({ game }, { weekdayName }) => weekdayName(game.ref),
+    canShare: true,
     exit: (ref) => ({
-      label: 'result.toCalendar',
+      label: 'calendar.title',
       screen: 'Calendar',
       params: { month: monthOf(ref) },
     }),
   },
   campaign: {
-    title: (ref, { t }) => t(isBoss(ref) ? 'board.boss' : 'board.level', parseLevelRef(ref)),
+    title: levelTitle,
     opensLesson: true,
+    bestKind: ({ game }, locale) => levelTitle(game.ref, locale),
     nextLabel: 'result.nextLevel',
     exit: () => ({ label: 'common.done', screen: 'Campaign' }),
   },
   endless: {
     title: (ref, { t }) => t('board.depth', { depth: depthOf(ref) }),
     opensLesson: true,
+    bestKind: ({ puzzle }, { t }) => t(`techniques.${puzzle.hardestTechnique}`),
     nextLabel: 'result.nextStage',
   },
 };

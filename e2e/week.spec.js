@@ -12,7 +12,7 @@ test('a first week: the rules, a late finish, a missed day and the archive', asy
     await expect(app.element('home-streak')).toHaveText(String(streak));
   };
   const solve = async (date, from = 'home-daily') => {
-    await app.tap(from, 'lesson-done');
+    await app.tap(from);
     await app.solve(dailyPuzzle(date));
     await expect(app.element('result-sheet')).toBeVisible();
   };
@@ -25,7 +25,7 @@ test('a first week: the rules, a late finish, a missed day and the archive', asy
   await solve('2027-01-05');
 
   await comeBack('2027-01-06T23:50Z', 2);
-  await app.tap('home-daily', 'lesson-done', 'tool-fill');
+  await app.tap('home-daily', 'tool-fill');
   await page.clock.setSystemTime('2027-01-07T00:05Z');
   await app.solve(dailyPuzzle('2027-01-06'));
   await expect(app.element('result-verdict')).toHaveText(/The day ended before you finished/);

@@ -1,6 +1,7 @@
 import BadgeStrip from '../components/calendar/BadgeStrip.js';
 import MonthCard from '../components/calendar/MonthCard.js';
 import Card from '../components/Card.js';
+import Label from '../components/Label.js';
 import Page from '../components/Page.js';
 import Scoreboard from '../components/Scoreboard.js';
 import Section from '../components/Section.js';
@@ -16,6 +17,7 @@ const CalendarScreen = ({ navigation, route }) => {
   const { t, monthAndYear } = useLocale();
   const today = useToday();
   const dailies = useSaved('dailies');
+  const badges = useSaved('badges');
   const { best } = useSaved('streak');
   const month = route.params?.month ?? monthOf(today);
   const { completed, total } = monthTally(dailies, month);
@@ -41,10 +43,18 @@ const CalendarScreen = ({ navigation, route }) => {
       <Card>
         <Scoreboard items={scores} />
       </Card>
+      {badges.length > 0 && (
+        <Section title={t('calendar.badges')}>
+          {/* A new badge comes first, and the key scrolls the strip back to it. */}
+          <BadgeStrip key={badges.length} badges={badges} onShow={show} />
+        </Section>
+      )}
       <MonthCard month={month} onShow={show} />
-      <Section title={t('calendar.badges')}>
-        <BadgeStrip onShow={show} />
-      </Section>
+      {badges.length === 0 && (
+        <Label variant="small" tone="muted" isCentered>
+          {t('calendar.noBadges')}
+        </Label>
+      )}
     </Page>
   );
 };

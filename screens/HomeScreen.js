@@ -21,7 +21,7 @@ const HomeScreen = ({ navigation }) => {
   const { bestDepth } = useSaved('endless');
   const profile = useSaved('profile');
   const { seenLessons } = useSaved('settings');
-  const isNewcomer = !seenLessons.includes(RULES_LESSON) && !profile.updatedAt;
+  const hasNoSolves = !profile.updatedAt;
 
   const calendarFacts = [t('home.calendarLine', tally)];
   if (badgeCount) calendarFacts.push(t('home.badges', { count: badgeCount }));
@@ -39,8 +39,8 @@ const HomeScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('Settings')}
         />
       </Row>
-      <DailyCard />
-      {isNewcomer && (
+      <DailyCard hasNoSolves={hasNoSolves} />
+      {hasNoSolves && !seenLessons.includes(RULES_LESSON) && (
         <HubCard
           testID="home-learn"
           icon="school"

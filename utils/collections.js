@@ -10,3 +10,17 @@ export const without = (object, key) => {
   const { [key]: removed, ...rest } = object;
   return rest;
 };
+
+export const median = (numbers) => {
+  const sorted = [...numbers].sort((a, b) => a - b);
+  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+};
+
+/** Caches a function of one object. Saved progress never changes in place, so the cache stays true. */
+export const remembered = (workOut) => {
+  const known = new WeakMap();
+  return (object) => {
+    if (!known.has(object)) known.set(object, workOut(object));
+    return known.get(object);
+  };
+};

@@ -3,7 +3,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
-import { getDay } from 'date-fns/getDay';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -12,15 +11,17 @@ export const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 const localDateOf = (instant) => lightFormat(instant, 'yyyy-MM-dd');
 
+export const yearOf = (date) => date.slice(0, 4);
+
 export const monthOf = (date) => date.slice(0, 7);
 
 export const dayOfMonth = (date) => Number(date.slice(8));
 
-/** 0 is Sunday. */
-export const weekdayOf = (date) => getDay(parseISO(date));
-
 /** A bare date parses as UTC midnight, so the count is the same in every zone. */
 export const daysSinceEpoch = (date) => Date.parse(date) / millisecondsInDay;
+
+/** 0 is Sunday. */
+export const weekdayOf = (date) => new Date(date).getUTCDay();
 
 export const shiftDate = (date, days) => localDateOf(addDays(parseISO(date), days));
 

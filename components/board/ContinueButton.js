@@ -7,7 +7,7 @@ import Button from '../Button.js';
 import { MODE_VIEWS } from '../modeViews.js';
 
 /** The way on from a solved board. */
-const ContinueButton = ({ game: { mode, ref }, testID }) => {
+const ContinueButton = ({ game: { mode, ref }, ...rest }) => {
   const navigation = useNavigation();
   const { t } = useLocale();
   const openBoard = useOpenBoard();
@@ -18,11 +18,11 @@ const ContinueButton = ({ game: { mode, ref }, testID }) => {
 
   return (
     <Button
-      testID={testID}
       isPrimary
       icon={isLocked && 'lock'}
       label={t(exit ? exit.label : view.nextLabel)}
       onPress={() => (exit ? navigation.popTo(exit.screen, exit.params) : openBoard(next))}
+      {...rest}
     />
   );
 };

@@ -2,13 +2,14 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '../../contexts/ClockContext.js';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { LAUNCH_DATE } from '../../games/daily/schedule.js';
+import useAnnouncement from '../../hooks/useAnnouncement.js';
 import { SPACE } from '../../theme/spacing.js';
 import { monthOf, shiftMonth } from '../../utils/dates.js';
 import Card from '../Card.js';
 import IconButton from '../IconButton.js';
 import Label from '../Label.js';
 import Row from '../Row.js';
-import DayMark from './DayMark.js';
+import { StatusShape } from './DayMark.js';
 import MonthGrid from './MonthGrid.js';
 
 const LEGEND = ['completed', 'late', 'inProgress', 'missed'];
@@ -16,6 +17,7 @@ const LEGEND = ['completed', 'late', 'inProgress', 'missed'];
 const MonthCard = ({ month, onShow }) => {
   const { t, monthAndYear } = useLocale();
   const today = useToday();
+  useAnnouncement(monthAndYear(month));
 
   return (
     <Card isFlush style={styles.card}>
@@ -28,13 +30,7 @@ const MonthCard = ({ month, onShow }) => {
           disabled={month <= monthOf(LAUNCH_DATE)}
           onPress={() => onShow(shiftMonth(month, -1))}
         />
-        <Label
-          testID="month-title"
-          variant="title"
-          aria-live="polite"
-          isCentered
-          style={styles.title}
-        >
+        <Label testID="month-title" variant="title" isCentered style={styles.title}>
           {monthAndYear(month)}
         </Label>
         <IconButton
@@ -50,7 +46,7 @@ const MonthCard = ({ month, onShow }) => {
       <Row aria-hidden wraps isCentered style={styles.legend}>
         {LEGEND.map((status) => (
           <Row key={status} style={styles.entry}>
-            <DayMark status={status} size={14} />
+            <StatusShape status={status} size={14} />
             <Label variant="tiny" tone="muted">
               {t(`calendar.status.${status}`)}
             </Label>

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../contexts/ClockContext.js';
-import { isPlayableDate } from '../../games/daily/schedule.js';
 import useDayStatus from '../../hooks/useDayStatus.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
 import { firstWeekday } from '../../services/device';
@@ -32,7 +31,7 @@ const MonthGrid = ({ month }) => {
                 key={slot}
                 date={date}
                 status={statusOf(date)}
-                isPlayable={isPlayableDate(date, today)}
+                today={today}
                 onOpen={openBoard}
               />
             ) : (

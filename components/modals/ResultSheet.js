@@ -1,75 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
-import { useSaved } from '../../contexts/ProgressContext.js';
-import { techniquesUsed } from '../../engine/grading.js';
+import { neededSteps } from '../../engine/walkthrough.js';
 import useDelay from '../../hooks/useDelay.js';
-import { clockText } from '../../utils/durations.js';
-import ContinueButton from '../board/ContinueButton.js';
 import { FLOURISH_MS } from '../board/Flourish.js';
-import Icon from '../Icon.js';
-import Label from '../Label.js';
+import Button from '../Button.js';
+import KeyStep from '../figure/KeyStep.js';
+import Awards from '../result/Awards.js';
+import Footnotes from '../result/Footnotes.js';
+import Headline from '../result/Headline.js';
+import ResultButtons from '../result/ResultButtons.js';
+import StepList from '../result/StepList.js';
+import Verdict from '../result/Verdict.js';
 import Row from '../Row.js';
-import Scoreboard from '../Scoreboard.js';
-import Section from '../Section.js';
-import Gauges from '../stats/Gauges.js';
-import Tag from '../Tag.js';
-import DailyOutcome from './DailyOutcome.js';
 import Sheet from './Sheet.js';
 
-/** Comes up once the board's flourish has played. Closing it leaves the solved grid in view. */
-const ResultSheet = ({ session: { game, puzzle, outcome } }) => {
+const StepButtons = ({ technique, onBack }) => {
+  const navigation = useNavigation();
   const { t } = useLocale();
-  const profile = useSaved('profile');
-  const techniques = useMemo(() => techniquesUsed(puzzle.givens), [puzzle]);
-  const [isClosed, setIsClosed] = useState(false);
-  if (!useDelay(FLOURISH_MS) || isClosed) return null;
 
-  const scores = [
-    { testID: 'result-time', value: clockText(game.elapsedMs), label: t('board.time') },
-    { testID: 'result-mistakes', value: game.mistakes, label: t('board.mistakes') },
-    ...(game.hintsUsed ? [{ value: game.hintsUsed, label: t('result.hints') }] : []),
-  ];
+  return (
+    <Row wraps>
+      <Button
+        testID="result-lesson"
+        icon="school"
+        label={t('hint.lesson')}
+        onPress={() => navigation.navigate('Lesson', { technique })}
+        style={styles.button}
+      />
+      <Button
+        testID="result-back"
+        isPrimary
+        label={t('common.back')}
+        onPress={onBack}
+        style={styles.button}
+      />
+    </Row>
+  );
+};
+
+/**
+ * A solve's result. `isFresh` animates the streak. A step takes the result's place in the same
+ * Sheet, because iOS will not present one Modal over another.
+ */
+export const Result = ({ session, isFresh, onClose }) => {
+  const { t } = useLocale();
+  const { puzzle, outcome } = session;
+  const steps = useMemo(() => neededSteps(puzzle), [puzzle]);
+  const [view, setView] = useState({ isFresh });
+  const { step } = view;
+
+  if (step) {
+    const goBack = () => setView({});
+    return (
+      <Sheet
+        testID="result-sheet"
+        title={t(`techniques.${step.technique}`)}
+        onClose={goBack}
+        footer={<StepButtons technique={step.technique} onBack={goBack} />}
+      >
+        <KeyStep puzzle={puzzle} step={step} />
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet
       testID="result-sheet"
-      title={t('result.title')}
-      onClose={() => setIsClosed(true)}
-      footer={<ContinueButton testID="result-continue" game={game} />}
+      title={t(outcome.verdict === 'replay' ? 'result.replayTitle' : 'result.title')}
+      onClose={onClose}
+      footer={<ResultButtons session={session} />}
     >
-      {outcome.verdict && <DailyOutcome outcome={outcome} />}
-      <Scoreboard items={scores} />
-      {outcome.isBestTime && (
-        <Row isCentered>
-          <Icon name="trophy" tone="done" />
-          <Label testID="result-best" variant="strong" tone="done">
-            {t('common.bestTime')}
-          </Label>
-        </Row>
-      )}
-      <Section title={t('result.techniques')}>
-        <Row wraps>
-          {techniques.map((technique) => (
-            <Tag
-              key={technique}
-              label={t(`techniques.${technique}`)}
-              tint={technique === puzzle.hardestTechnique ? 'sameDigit' : 'peer'}
-            />
-          ))}
-        </Row>
-      </Section>
-      {outcome.profileChanges && (
-        <Section title={t('stats.profile')}>
-          <Gauges profile={profile} changes={outcome.profileChanges} />
-          {Object.values(outcome.profileChanges).some((change) => change < 0) && (
-            <Label variant="small" tone="muted">
-              {t('stats.profileLine')}
-            </Label>
-          )}
-        </Section>
-      )}
+      <Headline session={session} isFresh={view.isFresh} />
+      <Awards session={session} />
+      <Verdict session={session} />
+      <StepList steps={steps} onShow={(shown) => setView({ step: shown })} />
+      <Footnotes session={session} />
     </Sheet>
   );
 };
+
+/** Comes up once the board's flourish has played. Closing it leaves the solved grid in view. */
+const ResultSheet = ({ session }) => {
+  const [isClosed, setIsClosed] = useState(false);
+  if (!useDelay(FLOURISH_MS) || isClosed) return null;
+  return <Result session={session} isFresh onClose={() => setIsClosed(true)} />;
+};
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 export default ResultSheet;

@@ -1,11 +1,25 @@
-import { DATE_PATTERN } from '../../utils/dates.js';
+import { DATE_PATTERN, monthOf, shiftDate } from '../../utils/dates.js';
+import { hasBadge } from './badges.js';
+import { weekdayBest } from './bests.js';
 import { completeDate, recordOf } from './records.js';
 import { dailyPuzzle, isPlayableDate } from './schedule.js';
-import { currentStreak } from './streak.js';
+import { currentStreak, streakOn } from './streak.js';
 
-const streakVerdict = ({ ref, startedOn }, today) => {
-  if (ref === today) return 'counted';
-  return startedOn === ref ? 'late' : 'archive';
+/** Whether a daily game was opened on its own date, and that date has since ended. */
+export const isOverdue = ({ ref, startedOn }, today) => startedOn === ref && ref < today;
+
+const outcome = (before, after, game, today) => {
+  const { dailies } = after;
+  const month = monthOf(game.ref);
+  const isLate = isOverdue(game, today);
+  const hasEndedStreak = isLate && !currentStreak(dailies, today);
+  const uncounted = isLate ? 'late' : 'archive';
+  return {
+    verdict: game.ref === today ? 'counted' : uncounted,
+    streak: game.ref === today ? currentStreak(dailies, today) : 0,
+    endedStreak: hasEndedStreak ? streakOn(dailies, shiftDate(game.ref, -1)) : 0,
+    badge: hasBadge(after.badges, month) && !hasBadge(before.badges, month) ? month : undefined,
+  };
 };
 
 /** A Mode: see ../modes.js. */
@@ -15,14 +29,8 @@ export const DAILY = {
   isReached: (ref, _, today) => isPlayableDate(ref, today),
   isAhead: (ref, today) => ref > today,
   finalRecord: ({ dailies }, ref) => recordOf(dailies, ref),
-  afterSolve: ({ dailies }, { ref, date, timeMs }) => ({
-    dailies: completeDate(dailies, ref, date, timeMs),
-  }),
+  bestTime: (saved, { ref }) => weekdayBest(saved, ref),
+  afterSolve: ({ dailies }, solve) => ({ dailies: completeDate(dailies, solve) }),
   hasCredited: ({ dailies }, { ref }) => Boolean(recordOf(dailies, ref)),
-  outcome: (before, after, game, today) => ({
-    verdict: streakVerdict(game, today),
-    streakBefore: currentStreak(before.dailies, today),
-    streak: currentStreak(after.dailies, today),
-    badge: after.badges[before.badges.length]?.month,
-  }),
+  outcome,
 };

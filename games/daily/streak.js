@@ -1,15 +1,7 @@
+import { remembered } from '../../utils/collections.js';
 import { daysSinceEpoch } from '../../utils/dates.js';
 
 export const NO_STREAK = { current: 0, best: 0, lastStreakDate: null };
-
-/** Records never change in place, so what is worked out from them once stays true. */
-const remembered = (workOut) => {
-  const known = new WeakMap();
-  return (records) => {
-    if (!known.has(records)) known.set(records, workOut(records));
-    return known.get(records);
-  };
-};
 
 /** Joins each run to the one before it where no day lies between them. */
 const joined = (runs) => {
@@ -44,13 +36,32 @@ const runsOf = remembered((dailies) =>
 
 const lengthOf = (run) => (run ? run.lastDay - run.firstDay + 1 : 0);
 
+const runThrough = (dailies, day) =>
+  runsOf(dailies).find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+
 /** The run through today, else yesterday, else tomorrow: a player who flew west is ahead. */
 export const currentStreak = (dailies, today) => {
-  const runThrough = (day) =>
-    runsOf(dailies).find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
   const day = daysSinceEpoch(today);
-  return lengthOf(runThrough(day) ?? runThrough(day - 1) ?? runThrough(day + 1));
+  return lengthOf(
+    runThrough(dailies, day) ?? runThrough(dailies, day - 1) ?? runThrough(dailies, day + 1),
+  );
 };
+
+/** The streak as it stood at the end of a date: 0 if that date did not count. */
+export const streakOn = (dailies, date) => {
+  const day = daysSinceEpoch(date);
+  const run = runThrough(dailies, day);
+  return lengthOf(run && { ...run, lastDay: day });
+};
+
+const nextMultiple = (step, count) => (Math.floor(count / step) + 1) * step;
+
+/** The milestones are a week, a month, and every hundred days and every year. */
+export const nextMilestone = (streak) =>
+  [7, 30].find((days) => days > streak) ??
+  Math.min(nextMultiple(100, streak), nextMultiple(365, streak));
+
+export const isMilestone = (streak) => nextMilestone(streak - 1) === streak;
 
 /** The Streak to store. It never depends on the clock, so show `currentStreak`, not its `current`. */
 export const updateStreak = (streak, dailies) => {

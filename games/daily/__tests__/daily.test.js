@@ -1,6 +1,8 @@
 import DAILY_POOL from '../../../data/daily.json' with { type: 'json' };
 import { datesEndingOn, datesOfMonth } from '../../../utils/dates.js';
 import { Player } from '../../__tests__/support/player.js';
+import { badgesInOrder } from '../badges.js';
+import { difficultyOf, easierDate } from '../difficulty.js';
 import { dayStatus, recordOf } from '../records.js';
 import { dailyPuzzle } from '../schedule.js';
 
@@ -8,7 +10,7 @@ const statusOf = (player, date) => dayStatus(player.saved, date, player.today);
 
 describe('the schedule', () => {
   test('6 January 2027 has board 236', () => {
-    expect(dailyPuzzle('2027-01-06')).toBe(DAILY_POOL[236]);
+    expect(dailyPuzzle('2027-01-06')).toEqual(DAILY_POOL[236]);
   });
 
   test('no board repeats before 3 January 2035', () => {
@@ -25,6 +27,21 @@ describe('the schedule', () => {
 
   test.each(['2027-01-07', '2024-12-31'])('%s cannot be opened on 6 January 2027', (date) => {
     expect(new Player().opens(date).session).toBeNull();
+  });
+});
+
+describe('the difficulty', () => {
+  const week = datesEndingOn('2027-01-10', 7);
+
+  test('rises from Monday to Sunday, in every week of the schedule', () => {
+    const words = ['easy', 'easy', 'medium', 'medium', 'hard', 'hard', 'expert'];
+    const dates = datesEndingOn('2035-01-07', 3654);
+    expect(dates.map(dailyPuzzle).map(difficultyOf)).toEqual(dates.map((_, day) => words[day % 7]));
+  });
+
+  test('from Friday on, the latest Monday is the easier date, unless it is before the launch', () => {
+    expect(week.map(easierDate)).toEqual([...Array(4).fill(undefined), ...Array(3).fill(week[0])]);
+    expect(easierDate('2025-01-05')).toBeUndefined();
   });
 });
 
@@ -115,11 +132,29 @@ describe('the archive', () => {
     ]);
   });
 
-  test('a completed date opens solved though a replay is unfinished, and that is kept', () => {
+  test('a date that was only looked at is still missed, and keeps the time of that look', () => {
+    const player = new Player().opens('2027-01-04').thinks(2000);
+    player.does('saveTimePlayed', { gameId: player.game.id });
+    expect(statusOf(player, '2027-01-04')).toBe('missed');
+
+    expect(player.opens('2027-01-04').game.elapsedMs).toBe(2000);
+    player.notes(player.openCells[0], 5);
+    expect(statusOf(player, '2027-01-04')).toBe('inProgress');
+    expect(statusOf(player.does('undo'), '2027-01-04')).toBe('missed');
+  });
+
+  test('a half-played replay reopens as it was left', () => {
     const player = new Player().solves();
-    const { cells } = player.opens(player.today, { isReplay: true }).fillsAllBut(9).game;
+    const { game } = player.opens(player.today, { isReplay: true }).fillsAllBut(9);
+    expect(player.opens('p1-l1').opens().game).toEqual(game);
+    expect(statusOf(player, player.today)).toBe('completed');
+  });
+
+  test('a replay that was only looked at gives way to the solution', () => {
+    const player = new Player().solves();
+    player.opens(player.today, { isReplay: true }).thinks(5000);
+    player.does('saveTimePlayed', { gameId: player.game.id });
     expect(player.opens().game.state).toBe('solved');
-    expect(player.opens(player.today, { isReplay: true }).game.cells).toBe(cells);
   });
 
   test('a completed date opens solved, and a replay of it changes nothing', () => {
@@ -127,7 +162,12 @@ describe('the archive', () => {
     const { saved } = player;
     expect(player.opens().game).toMatchObject({ state: 'solved', elapsedMs: 200_000 });
     player.opens(player.today, { isReplay: true }).errs().finishes(1000);
-    expect(player.session.outcome).toEqual({ verdict: 'replay' });
+    expect(player.session.outcome).toEqual({
+      verdict: 'replay',
+      timeMs: 1000,
+      mistakes: 1,
+      hintsUsed: 0,
+    });
     expect(player.saved).toEqual(saved);
   });
 
@@ -141,5 +181,17 @@ describe('the archive', () => {
     expect(player.saved.badges).toEqual([
       { month: '2026-02', earnedAt: '2027-01-06T12:00:00.000Z' },
     ]);
+  });
+
+  test('badges are shown latest month first, behind one that was earned today', () => {
+    const player = new Player();
+    const earns = (month) => datesOfMonth(month).forEach((date) => player.solvesQuickly(date));
+    const shown = () => badgesInOrder(player.saved, player.today).map(({ month }) => month);
+    ['2026-04', '2025-02', '2026-11'].forEach(earns);
+    player.at('2027-01-07T12:00Z');
+    earns('2025-06');
+    expect(shown()).toEqual(['2025-06', '2026-11', '2026-04', '2025-02']);
+    player.at('2027-01-08T12:00Z');
+    expect(shown()).toEqual(['2026-11', '2026-04', '2025-06', '2025-02']);
   });
 });

@@ -7,10 +7,10 @@ import { rankOf } from '../../engine/ladder.js';
 import { firstSolutions } from '../../engine/search.js';
 import { easiestDeductions, solveInRounds } from '../../engine/solver.js';
 import { CELLS } from '../../engine/units.js';
+import { hintTrail } from '../../engine/walkthrough.js';
 import { emptyAtFirst } from './climb.js';
 import { isFair } from './fairness.js';
 import { fingerprintOf } from './fingerprint.js';
-import { hintTrail } from './hintTrail.js';
 import { PLAN } from './plan.js';
 import { FEWEST_EMPTY_AT_HARDEST } from './puzzle.js';
 

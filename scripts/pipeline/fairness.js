@@ -3,7 +3,7 @@ import { applyDeduction, gridOf } from '../../engine/grid.js';
 import { rankOf } from '../../engine/ladder.js';
 import { createRandom } from '../../engine/random.js';
 import { easiestDeductions } from '../../engine/solver.js';
-import { hintTrail } from './hintTrail.js';
+import { hintTrail } from '../../engine/walkthrough.js';
 
 /** Deductions to reach a placement, counting the placement. */
 const LONGEST_RUN = 8;
@@ -38,5 +38,5 @@ export function isFair(puzzle) {
   for (let solve = 0; solve < SOLVES_TRIED; solve++) {
     if (!solvesFairly(puzzle.givens, random)) return false;
   }
-  return [...hintTrail(puzzle)].every(({ steps }) => isFairRun(steps));
+  return [...hintTrail(puzzle, { keepsStrikes: false })].every(({ steps }) => isFairRun(steps));
 }

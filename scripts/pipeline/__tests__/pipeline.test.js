@@ -5,9 +5,9 @@ import { disguise, withDigit } from '../../../engine/__tests__/support/boards.js
 import { generateBoard } from '../../../engine/generation.js';
 import { gradeBoard } from '../../../engine/grading.js';
 import { createRandom } from '../../../engine/random.js';
+import { hintTrail } from '../../../engine/walkthrough.js';
 import { faultOfPuzzle, findCopies } from '../audit.js';
 import { isFair } from '../fairness.js';
-import { hintTrail } from '../hintTrail.js';
 import { PLAN } from '../plan.js';
 
 /** The first generated board that passes a check, as a Puzzle. */
@@ -71,7 +71,7 @@ test('a board that needs a hint of more than eight steps is unfair', () => {
   const puzzle = firstBoard(
     (board) =>
       board.hardestTechnique === 'xyChain' &&
-      [...hintTrail(board)].some(({ steps }) => steps.length > 8),
+      [...hintTrail(board, { keepsStrikes: false })].some(({ steps }) => steps.length > 8),
   );
   expect(isFair(puzzle)).toBe(false);
 });

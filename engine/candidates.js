@@ -24,32 +24,32 @@ export const digitsOf = (mask) => itemsIn(mask, DIGITS);
 /** The digit in a cell of an 81-character board; 0 where it has a zero or a dot. */
 export const digitAt = (board, cell) => Math.max(0, board.charCodeAt(cell) - ZERO);
 
-const NO_UNIT_MASKS = UNITS.map(() => 0);
+const FULL_UNIT_MASKS = UNITS.map(() => ALL_DIGITS);
 const NO_CELL_MASKS = CELLS.map(() => 0);
 
-/** For each unit, the mask of the digits that it already holds. */
-function digitsByUnit(board) {
-  const held = NO_UNIT_MASKS.slice();
+/** For each unit, the mask of the digits that it still lacks. */
+export function missingDigitsOf(board) {
+  const missing = FULL_UNIT_MASKS.slice();
   for (let cell = 0; cell < CELL_COUNT; cell++) {
     const digit = digitAt(board, cell);
     if (digit === 0) continue;
     const units = UNITS_OF[cell];
     const bit = bitOf(digit);
-    held[units[0]] |= bit;
-    held[units[1]] |= bit;
-    held[units[2]] |= bit;
+    missing[units[0]] &= ~bit;
+    missing[units[1]] &= ~bit;
+    missing[units[2]] &= ~bit;
   }
-  return held;
+  return missing;
 }
 
 /** For each cell, the mask of the digits that none of its peers holds; 0 for a filled cell. */
 export function candidatesOf(board) {
-  const held = digitsByUnit(board);
+  const missing = missingDigitsOf(board);
   const candidates = NO_CELL_MASKS.slice();
   for (let cell = 0; cell < CELL_COUNT; cell++) {
     if (digitAt(board, cell) !== 0) continue;
     const units = UNITS_OF[cell];
-    candidates[cell] = ALL_DIGITS & ~(held[units[0]] | held[units[1]] | held[units[2]]);
+    candidates[cell] = missing[units[0]] & missing[units[1]] & missing[units[2]];
   }
   return candidates;
 }

@@ -57,22 +57,24 @@ function columnsWithOnePlace(planes, digit) {
  * Every unit holds every digit, so a digit with one place left in a unit goes there.
  * Calls `visit(grid, cell, digit, unit)` once for each, with the box if several units force it.
  */
-export function visitHiddenSingles(grid, visit) {
+export function visitHiddenSinglesOf(grid, digit, visit) {
   const { planes } = grid;
-  for (let digit = 1; digit <= 9; digit++) {
-    const columns = columnsWithOnePlace(planes, digit);
-    for (let band = 0; band < BAND_COUNT; band++) {
-      const plane = planes[planeOf(digit, band)];
-      const inBoxes = aloneInBoxes(plane);
-      const inRows = aloneInRows(plane);
-      for (let rest = inBoxes | inRows | (plane & columns); rest !== 0; rest &= rest - 1) {
-        const bit = rest & -rest;
-        const cell = lowestCell(bit, band);
-        const side = inBoxes & bit ? 2 : inRows & bit ? 0 : 1;
-        visit(grid, cell, digit, UNITS_OF[cell][side]);
-      }
+  const columns = columnsWithOnePlace(planes, digit);
+  for (let band = 0; band < BAND_COUNT; band++) {
+    const plane = planes[planeOf(digit, band)];
+    const inBoxes = aloneInBoxes(plane);
+    const inRows = aloneInRows(plane);
+    for (let rest = inBoxes | inRows | (plane & columns); rest !== 0; rest &= rest - 1) {
+      const bit = rest & -rest;
+      const cell = lowestCell(bit, band);
+      const side = inBoxes & bit ? 2 : inRows & bit ? 0 : 1;
+      visit(grid, cell, digit, UNITS_OF[cell][side]);
     }
   }
+}
+
+export function visitHiddenSingles(grid, visit) {
+  for (let digit = 1; digit <= 9; digit++) visitHiddenSinglesOf(grid, digit, visit);
 }
 
 // Singles are most of every solve, so their deductions share these lists. Never write to them.

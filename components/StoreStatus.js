@@ -1,16 +1,12 @@
-import { useEffect } from 'react';
 import { useLocale } from '../contexts/LocaleContext.js';
-import { announce } from '../services/announcer';
+import useAnnouncement from '../hooks/useAnnouncement.js';
 import Label from './Label.js';
 
 /** How the last request to the store went. */
 const StoreStatus = ({ status }) => {
   const { t } = useLocale();
   const text = status && t(`premium.status.${status}`);
-
-  useEffect(() => {
-    if (text) announce(text);
-  }, [text]);
+  useAnnouncement(text);
 
   return (
     text && (

@@ -60,5 +60,9 @@ export const refAfter = (ref) => rulesOf(ref).next(ref);
 export const mistakeLimitOf = (mode, isPremium) =>
   isPremium ? Infinity : MODE_RULES[mode].freeMistakeLimit;
 
+/** How many more mistakes fail the game without Premium. One begun with it can be past the limit. */
+export const freeMistakesLeft = ({ mode, mistakes }) =>
+  Math.max(1, MODE_RULES[mode].freeMistakeLimit - mistakes);
+
 /** A daily finished before its date would be complete, and so could never count for the streak. */
 export const isAheadOf = ({ mode, ref }, today) => MODE_RULES[mode].isAhead(ref, today);

@@ -9,23 +9,44 @@
 //
 // A move and all that follows from it (record, streak, log, profile) is one transition, so it is
 // saved as one.
+import { without } from '../utils/collections.js';
 import { endRun, stageRef, startRun } from './endless/stages.js';
 import { puzzleOf } from './modes.js';
-import { withPurchases } from './premium/entitlement.js';
+import {
+  withLapseSettled,
+  withLapseTold,
+  withPurchases,
+  withStoreList,
+} from './premium/entitlement.js';
 import { settleLoss } from './progress/endings.js';
 import { PLAY_ACTIONS } from './progress/play.js';
 import { WHOLE_SAVE_ACTIONS } from './progress/saved.js';
+import { unfinishedGame } from './progress/unfinishedGames.js';
+import { isBegun } from './sudoku/game.js';
 
 const withSaved = (state, changes) => ({ ...state, saved: { ...state.saved, ...changes } });
 
 const withSettings = (state, changes) =>
   withSaved(state, { settings: { ...state.saved.settings, ...changes } });
 
-const abandonStage = ({ saved, session }) => {
+/** Makes an action of a rule that takes the entitlement, the time and the store's purchases. */
+const onEntitlement =
+  (rule) =>
+  (state, { moment, purchases }) => {
+    const entitlement = rule(state.saved.entitlement, moment.now, purchases);
+    return entitlement === state.saved.entitlement ? state : withSaved(state, { entitlement });
+  };
+
+/** Clears the stage's board. One with no move in it was only looked at, and is not a loss. */
+const abandonStage = ({ saved }) => {
   const ref = stageRef(saved.endless.currentDepth);
-  const game = saved.games[ref] ?? (session?.game.ref === ref && session.game);
+  const game = unfinishedGame(saved, ref);
+  const puzzle = puzzleOf(ref, saved);
+  const isLoss = game && (isBegun(game, puzzle) || game.mistakes > 0);
   return {
-    saved: game ? settleLoss(saved, { ...game, state: 'abandoned' }, puzzleOf(ref, saved)) : saved,
+    saved: isLoss
+      ? settleLoss(saved, { ...game, state: 'abandoned' }, puzzle)
+      : { ...saved, games: without(saved.games, ref) },
     session: null,
   };
 };
@@ -42,10 +63,10 @@ const HANDLERS = {
     if (seenLessons.includes(technique)) return state;
     return withSettings(state, { seenLessons: [...seenLessons, technique] });
   },
-  addPurchases: (state, { purchases, moment }) =>
-    withSaved(state, {
-      entitlement: withPurchases(state.saved.entitlement, purchases, moment.now),
-    }),
+  addPurchases: onEntitlement(withPurchases),
+  takeStoreList: onEntitlement(withStoreList),
+  settleLapse: onEntitlement(withLapseSettled),
+  markLapseTold: onEntitlement(withLapseTold),
 };
 
 export const ACTION_TYPES = Object.keys(HANDLERS);

@@ -8,21 +8,17 @@ import ResetSheet from '../components/modals/ResetSheet.js';
 import Page from '../components/Page.js';
 import Section from '../components/Section.js';
 import LessonList from '../components/settings/LessonList.js';
+import PlanCard from '../components/settings/PlanCard.js';
 import SwitchRow from '../components/settings/SwitchRow.js';
 import ThemeList from '../components/settings/ThemeList.js';
-import StoreStatus from '../components/StoreStatus.js';
 import TitleBar from '../components/TitleBar.js';
 import { useLocale } from '../contexts/LocaleContext.js';
-import { useIsPremium } from '../contexts/PremiumContext.js';
 import { useSaved } from '../contexts/ProgressContext.js';
-import usePurchases from '../hooks/usePurchases.js';
 import { LANGUAGES } from '../locales/languages.js';
 
-const SettingsScreen = ({ navigation }) => {
+const SettingsScreen = () => {
   const { t } = useLocale();
   const { language } = useSaved('settings');
-  const isPremium = useIsPremium();
-  const { status, isWaiting, restore } = usePurchases();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
@@ -37,14 +33,8 @@ const SettingsScreen = ({ navigation }) => {
           trailing={<Icon name="chevron-right" />}
           onPress={() => setSheet('language')}
         />
-        <ListRow
-          testID="settings-premium"
-          leading={<Icon name="star-outline" />}
-          title={t(isPremium ? 'premium.active' : 'common.goPremium')}
-          trailing={<Icon name="chevron-right" />}
-          onPress={() => navigation.navigate('Premium')}
-        />
       </Card>
+      <PlanCard />
       <Section title={t('settings.theme')}>
         <ThemeList />
       </Section>
@@ -58,13 +48,6 @@ const SettingsScreen = ({ navigation }) => {
       <Section title={t('settings.library')}>
         <LessonList />
       </Section>
-      <Button
-        testID="settings-restore"
-        label={t('premium.restore')}
-        disabled={isWaiting}
-        onPress={restore}
-      />
-      <StoreStatus status={status} />
       <Button
         testID="settings-reset"
         isDanger

@@ -4,6 +4,7 @@ import { useLocale } from '../../contexts/LocaleContext.js';
 import { useIsPremium } from '../../contexts/PremiumContext.js';
 import { useActions } from '../../contexts/ProgressContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { groupProps } from '../../services/announcer';
 import { PALETTES } from '../../theme/palettes.js';
 import Card from '../Card.js';
 import RadioRow from '../RadioRow.js';
@@ -22,7 +23,7 @@ const ThemeList = () => {
   const { changeSettings } = useActions();
 
   return (
-    <Card isFlush role="radiogroup" aria-label={t('settings.theme')}>
+    <Card isFlush {...groupProps('radiogroup', t('settings.theme'))}>
       {Object.entries(PALETTES).map(([theme, palette]) => {
         const isLocked = palette.isPremium && !isPremium;
         return (
@@ -35,7 +36,9 @@ const ThemeList = () => {
             isChosen={theme === inForce}
             isLocked={isLocked}
             onPress={() =>
-              isLocked ? navigation.navigate('Premium') : changeSettings({ changes: { theme } })
+              isLocked
+                ? navigation.navigate('Premium', { theme })
+                : changeSettings({ changes: { theme } })
             }
           />
         );

@@ -38,6 +38,12 @@ test('ending a run between stages abandons nothing', () => {
   expect(abandonedCount(new Player().passesStages(1).does('endRun').saved)).toBe(0);
 });
 
+test.each(['endRun', 'abandonStage'])('%s counts no loss for a stage only looked at', (action) => {
+  const player = new Player().does('startRun').opens('depth-1').thinks(30_000);
+  player.does('saveTimePlayed', { gameId: player.game.id }).does(action);
+  expect([abandonedCount(player.saved), player.saved.games]).toEqual([0, {}]);
+});
+
 test('a new run starts at depth 1 on a clean board, and the best depth stays', () => {
   const player = new Player().buysPremium().passesStages(3).opens('depth-4').fillsAllBut(5);
   player.does('endRun').does('startRun');

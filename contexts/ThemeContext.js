@@ -1,5 +1,5 @@
 import { createContext, useContext, useLayoutEffect, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { styleDocument, useDeviceTextScale } from '../services/device';
 import { PALETTES, themeInForce } from '../theme/palettes.js';
 import { LARGE_TEXT_SCALE, MAX_TEXT_SCALE, textStyles } from '../theme/type.js';
@@ -13,7 +13,8 @@ const ThemeContext = createContext(null);
 export const useTheme = () => useContext(ThemeContext);
 
 export const ThemeProvider = ({ children }) => {
-  const name = themeInForce(useSaved('settings').theme, useIsPremium());
+  const isDeviceDark = useColorScheme() === 'dark';
+  const name = themeInForce(useSaved('settings').theme, useIsPremium(), isDeviceDark);
   const { language, direction, usesSystemFont } = useLocale();
   const textScale = Math.min(useDeviceTextScale(), MAX_TEXT_SCALE);
   const colors = PALETTES[name];

@@ -118,8 +118,12 @@ const twilight = {
 
 export const PALETTES = { warmLight, calmDark, paper, meadow, twilight };
 
-/** The theme in force: warm light, if the chosen one is unknown or needs Premium that has lapsed. */
-export const themeInForce = (chosen, isPremium) =>
-  Object.hasOwn(PALETTES, chosen) && (isPremium || !PALETTES[chosen].isPremium)
-    ? chosen
-    : 'warmLight';
+/**
+ * Follows the device while `chosen` is null. A theme that is unknown, or needs Premium that has
+ * lapsed, gives way to warm light.
+ */
+export const themeInForce = (chosen, isPremium, isDeviceDark) => {
+  if (chosen === null) return isDeviceDark ? 'calmDark' : 'warmLight';
+  const isAllowed = Object.hasOwn(PALETTES, chosen) && (isPremium || !PALETTES[chosen].isPremium);
+  return isAllowed ? chosen : 'warmLight';
+};

@@ -55,3 +55,9 @@ test('a Premium theme falls back to warm light without Premium, as does an unkno
   expect(themeInForce('calmDark', false)).toBe('calmDark');
   expect(themeInForce('constructor', true)).toBe('warmLight');
 });
+
+test('the theme follows the device until the player chooses one', () => {
+  expect(themeInForce(null, false, true)).toBe('calmDark');
+  expect(themeInForce(null, false, false)).toBe('warmLight');
+  expect(themeInForce('warmLight', false, true)).toBe('warmLight');
+});

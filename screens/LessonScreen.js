@@ -1,5 +1,5 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import Button from '../components/Button.js';
 import Card from '../components/Card.js';
 import Directed from '../components/Directed.js';
@@ -12,9 +12,9 @@ import TitleBar from '../components/TitleBar.js';
 import { useLocale } from '../contexts/LocaleContext.js';
 import { useActions } from '../contexts/ProgressContext.js';
 import { RULES_LESSON, lessonOf } from '../games/lessons/cards.js';
+import useAnnouncement from '../hooks/useAnnouncement.js';
 import useSafeWindow from '../hooks/useSafeWindow.js';
 import useSwipe from '../hooks/useSwipe.js';
-import { announce } from '../services/announcer';
 import { SPACE } from '../theme/spacing.js';
 
 const FIGURE_SIZE = { min: 240, max: 480 };
@@ -48,7 +48,13 @@ const LessonScreen = ({ navigation, route }) => {
 
   const { caption, figure } = cards[shown];
   const text = t(caption.key, caption.values);
-  useEffect(() => announce(text), [text]);
+  useAnnouncement(text);
+
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [shown]);
+
   useEffect(() => markLessonSeen({ technique }), [markLessonSeen, technique]);
 
   const footer = (
@@ -82,35 +88,36 @@ const LessonScreen = ({ navigation, route }) => {
   );
 
   return (
-    <Page
-      header={
-        <TitleBar
-          title={t(technique === RULES_LESSON ? 'lessons.rulesTitle' : `techniques.${technique}`)}
-        />
-      }
-      footer={footer}
-      isText
-    >
-      <Animated.View
-        testID="lesson-card"
-        {...panHandlers}
-        style={[styles.swiped, { transform: [{ translateX: drag }] }]}
+    <View testID="lesson-page" {...panHandlers} style={[styles.fill, styles.swiped]}>
+      <Page
+        scrollRef={scrollRef}
+        style={styles.swiped}
+        header={
+          <TitleBar
+            title={t(technique === RULES_LESSON ? 'lessons.rulesTitle' : `techniques.${technique}`)}
+          />
+        }
+        footer={footer}
+        isText
       >
-        <Card style={styles.card}>
-          <Directed isLeftToRight style={styles.figure}>
-            <Figure figure={figure} puzzle={puzzle} size={size} />
-          </Directed>
-          <Label testID="lesson-position" variant="caption" tone="muted">
-            {t('lessons.card', { card: shown + 1, total: cards.length })}
-          </Label>
-          <Label testID="lesson-caption">{text}</Label>
-        </Card>
-      </Animated.View>
-    </Page>
+        <Animated.View testID="lesson-card" style={{ transform: [{ translateX: drag }] }}>
+          <Card style={styles.card}>
+            <Directed isLeftToRight style={styles.figure}>
+              <Figure figure={figure} puzzle={puzzle} size={size} />
+            </Directed>
+            <Label testID="lesson-position" variant="caption" tone="muted">
+              {t('lessons.card', { card: shown + 1, total: cards.length })}
+            </Label>
+            <Label testID="lesson-caption">{text}</Label>
+          </Card>
+        </Animated.View>
+      </Page>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   // In a browser, a sideways drag would otherwise select text or pan the page.
   swiped: { userSelect: 'none', touchAction: 'pan-y' },
   card: { padding: SPACE.md, gap: SPACE.sm },

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import Button from '../components/Button.js';
 import Card from '../components/Card.js';
 import Label from '../components/Label.js';
-import GiveUpSheet from '../components/modals/GiveUpSheet.js';
+import LessonLink from '../components/LessonLink.js';
+import Sheet from '../components/modals/Sheet.js';
 import Page from '../components/Page.js';
 import Scoreboard from '../components/Scoreboard.js';
 import TitleBar from '../components/TitleBar.js';
@@ -13,13 +14,31 @@ import { stagePuzzle, stageRef, startRun } from '../games/endless/stages.js';
 import { isPremiumLocked } from '../games/modes.js';
 import useOpenBoard from '../hooks/useOpenBoard.js';
 
+const EndRunSheet = ({ onClose }) => {
+  const { t } = useLocale();
+  const { endRun } = useActions();
+
+  const end = () => {
+    onClose();
+    endRun();
+  };
+
+  return (
+    <Sheet testID="end-run-sheet" title={t('endless.endTitle')} onClose={onClose}>
+      <Label tone="muted">{t('endless.endBody')}</Label>
+      <Button testID="give-up-end" isDanger label={t('endless.end')} onPress={end} />
+      <Button testID="give-up-cancel" isPrimary label={t('endless.keepRun')} onPress={onClose} />
+    </Sheet>
+  );
+};
+
 const EndlessScreen = () => {
   const { t } = useLocale();
   const endless = useSaved('endless');
   const actions = useActions();
   const openBoard = useOpenBoard();
   const isPremium = useIsPremium();
-  const [isGivingUp, setIsGivingUp] = useState(false);
+  const [isEnding, setIsEnding] = useState(false);
 
   // The run as it is, or as Start would begin it.
   const run = startRun(endless);
@@ -45,9 +64,12 @@ const EndlessScreen = () => {
     <Page header={<TitleBar title={t('modes.endless')} />}>
       <Card>
         <Scoreboard items={scores} />
-        <Label variant="small" tone="muted" isCentered>
-          {t('common.grade', { technique: t(`techniques.${hardestTechnique}`), rating })}
-        </Label>
+        <LessonLink
+          testID="endless-lesson"
+          technique={hardestTechnique}
+          label={t('common.grade', { technique: t(`techniques.${hardestTechnique}`), rating })}
+          isCentered
+        />
         <Button
           testID="endless-play"
           isPrimary
@@ -60,13 +82,13 @@ const EndlessScreen = () => {
             testID="endless-end"
             isDanger
             label={t('endless.end')}
-            onPress={() => setIsGivingUp(true)}
+            onPress={() => setIsEnding(true)}
           />
         )}
       </Card>
       <Label tone="muted">{t('endless.intro')}</Label>
       {!isPremium && <Label tone="muted">{t('endless.freeLimit')}</Label>}
-      {isGivingUp && <GiveUpSheet boardRef={ref} onClose={() => setIsGivingUp(false)} />}
+      {isEnding && <EndRunSheet onClose={() => setIsEnding(false)} />}
     </Page>
   );
 };

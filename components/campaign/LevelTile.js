@@ -1,7 +1,11 @@
 import { useLocale } from '../../contexts/LocaleContext.js';
+import { useSaved } from '../../contexts/ProgressContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
-import { LEVELS_PER_PACK } from '../../games/campaign/packs.js';
+import { isBoss, isReached, progressOf } from '../../games/campaign/levels.js';
+import { levelPuzzle, parseLevelRef } from '../../games/campaign/packs.js';
+import { isBegun } from '../../games/sudoku/game.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
+import useOpenBoard from '../../hooks/useOpenBoard.js';
 import { RADIUS, SPACE } from '../../theme/spacing.js';
 import { clockText } from '../../utils/durations.js';
 import Icon from '../Icon.js';
@@ -9,15 +13,23 @@ import Label from '../Label.js';
 import Row from '../Row.js';
 import Touchable from '../Touchable.js';
 
-const LevelTile = ({ level, progress, isOpen, onPress }) => {
+const LevelTile = ({ levelRef }) => {
   const styles = useStyles();
   const { t } = useLocale();
   const { isLargeText } = useTheme();
-  const { solved, bestTimeMs, attempts } = progress;
+  const openBoard = useOpenBoard();
+  const levels = useSaved('levels');
+  const game = useSaved('games')[levelRef];
+
+  const { level } = parseLevelRef(levelRef);
+  const { solved, bestTimeMs, attempts } = progressOf(levels, levelRef);
+  const isOpen = isReached(levels, levelRef);
+  const isHalfPlayed = Boolean(game) && isBegun(game, levelPuzzle(levelRef));
   const isNext = isOpen && !solved;
 
   const facts = [
-    level === LEVELS_PER_PACK && t('campaign.boss'),
+    isBoss(levelRef) && t('campaign.boss'),
+    isHalfPlayed && t('calendar.status.inProgress'),
     bestTimeMs !== null && clockText(bestTimeMs),
     attempts > 0 && t('campaign.attempts', { count: attempts }),
   ].filter(Boolean);
@@ -33,7 +45,7 @@ const LevelTile = ({ level, progress, isOpen, onPress }) => {
       testID={`level-${level}`}
       aria-label={spoken.join(', ')}
       disabled={!isOpen}
-      onPress={onPress}
+      onPress={() => openBoard(levelRef)}
       style={[styles.tile, isLargeText && styles.wide, isNext && styles.next]}
     >
       <Row style={styles.top}>
@@ -41,7 +53,10 @@ const LevelTile = ({ level, progress, isOpen, onPress }) => {
           {level}
         </Label>
         {solved && <Icon name="check" size={18} tone="done" />}
-        {isNext && <Icon name="play" size={18} tone="onFill" />}
+        {isHalfPlayed && (
+          <Icon name="circle-half-full" size={18} tone={isNext ? 'onFill' : 'accent'} />
+        )}
+        {isNext && !isHalfPlayed && <Icon name="play" size={18} tone="onFill" />}
         {!isOpen && <Icon name="lock" size={16} />}
       </Row>
       {facts.map((fact) => (

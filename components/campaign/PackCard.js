@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useIsPremiumLocked } from '../../contexts/PremiumContext.js';
 import { useSaved } from '../../contexts/ProgressContext.js';
-import { isReached, progressOf, solvedCount } from '../../games/campaign/levels.js';
-import useOpenBoard from '../../hooks/useOpenBoard.js';
+import { isReached, solvedCount } from '../../games/campaign/levels.js';
 import { SPACE } from '../../theme/spacing.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
 import IconTile from '../IconTile.js';
 import Label from '../Label.js';
+import LessonLink from '../LessonLink.js';
 import ListRow from '../ListRow.js';
 import LevelTile from './LevelTile.js';
 
@@ -19,51 +19,52 @@ const tileOf = (isLocked, isComplete) => {
   return isComplete ? { icon: 'check', tone: 'done' } : { icon: 'flag-variant', tone: 'accent' };
 };
 
-const PackCard = ({ pack, isExpanded, onToggle }) => {
+const PackCard = ({ pack, isOpen, onOpen }) => {
   const { index, techniqueId, levelPuzzleIds: refs } = pack;
   const navigation = useNavigation();
   const { t } = useLocale();
   const levels = useSaved('levels');
-  const openBoard = useOpenBoard();
-  const isForSale = useIsPremiumLocked(pack.levelPuzzleIds[0]);
+  const isForSale = useIsPremiumLocked(refs[0]);
   const isPackReached = isReached(levels, refs[0]);
   const solved = solvedCount(levels, refs);
-  const showsLevels = isExpanded && !isForSale;
+  const showsLevels = isOpen && !isForSale;
 
   const facts = [
     t('campaign.packLine', { pack: index, solved, total: refs.length }),
     isForSale ? t('premium.title') : !isPackReached && t('common.locked'),
   ].filter(Boolean);
-  const chevron = showsLevels ? 'chevron-up' : 'chevron-down';
+  const chevron = isForSale ? 'chevron-right' : 'chevron-down';
 
   return (
     <Card isFlush>
       <ListRow
         testID={`pack-${index}`}
-        aria-expanded={isForSale ? undefined : isExpanded}
+        aria-expanded={isForSale ? undefined : isOpen}
         variant="title"
         leading={<IconTile {...tileOf(isForSale || !isPackReached, solved === refs.length)} />}
         title={t(`techniques.${techniqueId}`)}
         line={facts.join(' · ')}
-        trailing={<Icon name={isForSale ? 'chevron-right' : chevron} size={24} />}
-        onPress={() => (isForSale ? navigation.navigate('Premium') : onToggle(index))}
+        trailing={!showsLevels && <Icon name={chevron} size={24} />}
+        onPress={() => (isForSale ? navigation.navigate('Premium') : onOpen(pack))}
       />
-      {showsLevels && !isPackReached && (
-        <Label variant="small" tone="muted" style={styles.inside}>
-          {t('campaign.packLocked', { pack: index - 1 })}
-        </Label>
-      )}
       {showsLevels && (
-        <View style={[styles.inside, styles.levels]}>
-          {refs.map((ref, at) => (
-            <LevelTile
-              key={ref}
-              level={at + 1}
-              progress={progressOf(levels, ref)}
-              isOpen={isReached(levels, ref)}
-              onPress={() => openBoard(ref)}
-            />
-          ))}
+        <View style={styles.inside}>
+          {!isPackReached && (
+            <Label variant="small" tone="muted">
+              {t('campaign.packLocked', { pack: index - 1 })}
+            </Label>
+          )}
+          <View style={styles.levels}>
+            {refs.map((levelRef) => (
+              <LevelTile key={levelRef} levelRef={levelRef} />
+            ))}
+          </View>
+          <LessonLink
+            testID="pack-lesson"
+            technique={techniqueId}
+            label={t('lessons.open', { technique: t(`techniques.${techniqueId}`) })}
+            isCentered
+          />
         </View>
       )}
     </Card>
@@ -71,7 +72,7 @@ const PackCard = ({ pack, isExpanded, onToggle }) => {
 };
 
 const styles = StyleSheet.create({
-  inside: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  inside: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   levels: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });
 

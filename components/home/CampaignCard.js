@@ -1,4 +1,5 @@
 import { useLocale } from '../../contexts/LocaleContext.js';
+import { useIsPremiumLocked } from '../../contexts/PremiumContext.js';
 import { useSaved } from '../../contexts/ProgressContext.js';
 import { firstUnsolved } from '../../games/campaign/levels.js';
 import { levelBefore, parseLevelRef } from '../../games/campaign/packs.js';
@@ -10,9 +11,11 @@ const CampaignCard = ({ onPress }) => {
   const { t } = useLocale();
   const openBoard = useOpenBoard();
   const next = firstUnsolved(useSaved('levels'));
+  const isLocked = useIsPremiumLocked(next);
 
   const describe = () => {
     if (!next) return t('home.campaignDone');
+    if (isLocked) return t('home.campaignLocked', parseLevelRef(next));
     return levelBefore(next)
       ? t('home.campaignContinue', parseLevelRef(next))
       : t('home.campaignStart');
@@ -30,7 +33,7 @@ const CampaignCard = ({ onPress }) => {
         next && (
           <IconButton
             testID="home-continue"
-            icon="play"
+            icon={isLocked ? 'lock' : 'play'}
             label={describe()}
             onPress={() => openBoard(next)}
           />

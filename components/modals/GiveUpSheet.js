@@ -1,5 +1,4 @@
 import { useLocale } from '../../contexts/LocaleContext.js';
-import { useIsPremiumLocked } from '../../contexts/PremiumContext.js';
 import { useActions } from '../../contexts/ProgressContext.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
 import Button from '../Button.js';
@@ -11,7 +10,6 @@ const GiveUpSheet = ({ boardRef, onClose }) => {
   const { t } = useLocale();
   const { abandonStage, endRun } = useActions();
   const openBoard = useOpenBoard();
-  const canRetry = !useIsPremiumLocked(boardRef);
 
   const retry = () => {
     onClose();
@@ -26,10 +24,8 @@ const GiveUpSheet = ({ boardRef, onClose }) => {
 
   return (
     <Sheet testID="give-up-sheet" title={t('endless.giveUpTitle')} onClose={onClose}>
-      <Label tone="muted">{t('endless.giveUpBody')}</Label>
-      {canRetry && (
-        <Button testID="give-up-retry" isPrimary label={t('endless.retry')} onPress={retry} />
-      )}
+      <Label tone="muted">{t('endless.retryBody')}</Label>
+      <Button testID="give-up-retry" isPrimary label={t('endless.retry')} onPress={retry} />
       <Button testID="give-up-end" isDanger label={t('endless.end')} onPress={end} />
       <Button testID="give-up-cancel" label={t('endless.keepPlaying')} onPress={onClose} />
     </Sheet>

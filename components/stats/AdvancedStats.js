@@ -1,14 +1,45 @@
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useSaved } from '../../contexts/ProgressContext.js';
 import { TIERS } from '../../games/campaign/packs.js';
 import { TIME_BANDS, mistakeRates, successRates } from '../../games/stats/totals.js';
+import { SPACE } from '../../theme/spacing.js';
 import { sum } from '../../utils/collections.js';
 import Card from '../Card.js';
 import Label from '../Label.js';
-import MeterList from './MeterList.js';
+import LessonLink from '../LessonLink.js';
+import Row from '../Row.js';
+import Meter from './Meter.js';
+
+/** With a `technique`, the label leads to its lesson. */
+const MeterRow = ({ label, technique, value, share }) => (
+  <View accessible={!technique}>
+    <Row wraps style={styles.ends}>
+      {technique ? (
+        <LessonLink testID={`stats-lesson-${technique}`} technique={technique} label={label} />
+      ) : (
+        <Label variant="small" tone="muted">
+          {label}
+        </Label>
+      )}
+      <Label variant="value">{value}</Label>
+    </Row>
+    <Meter share={share} />
+  </View>
+);
+
+const MeterList = ({ title, variant = 'strong', rows }) => (
+  <View style={styles.list}>
+    <Label variant={variant}>{title}</Label>
+    {rows.map((row) => (
+      <MeterRow key={row.label} {...row} />
+    ))}
+  </View>
+);
 
 const successRows = (totals, t) =>
   successRates(totals).map(({ technique, rate }) => ({
+    technique,
     label: t(`techniques.${technique}`),
     value: t('stats.percent', { value: Math.round(rate * 100) }),
     share: rate,
@@ -61,5 +92,10 @@ const AdvancedStats = () => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.sm },
+  ends: { justifyContent: 'space-between', rowGap: 0 },
+});
 
 export default AdvancedStats;

@@ -1,6 +1,7 @@
 import { useToday } from '../../contexts/ClockContext.js';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useSaved } from '../../contexts/ProgressContext.js';
+import { MODE_RULES } from '../../games/modes.js';
 import { trendOf } from '../../games/stats/log.js';
 import { clockText } from '../../utils/durations.js';
 import Card from '../Card.js';
@@ -28,6 +29,11 @@ const ModeStats = ({ mode }) => {
   return (
     <Card>
       <Scoreboard items={scores} />
+      {solved > 0 && MODE_RULES[mode].hasHints && (
+        <Label testID="stats-hinted" variant="small" tone="muted" isCentered>
+          {t('stats.hintedNoBest')}
+        </Label>
+      )}
       {days.some((day) => day.solved) ? (
         <Section title={t('stats.lastDays')}>
           <TrendChart

@@ -1,5 +1,5 @@
 // `levels` holds a LevelProgress by ref, for each level with a finished attempt.
-import { LEVELS_PER_PACK, LEVEL_REFS, levelBefore, parseLevelRef } from './packs.js';
+import { LEVELS_PER_PACK, LEVEL_REFS, levelBefore, packOf, parseLevelRef } from './packs.js';
 
 export const FREE_MISTAKE_LIMIT = 3;
 
@@ -18,6 +18,9 @@ export const isReached = (levels, ref) => {
 
 /** Undefined once the campaign is complete. */
 export const firstUnsolved = (levels) => LEVEL_REFS.find((ref) => !levels[ref]?.solved);
+
+/** The pack that the player has reached, or the last once all are solved. */
+export const currentPack = (levels) => packOf(firstUnsolved(levels) ?? LEVEL_REFS.at(-1));
 
 export const countAttempt = (levels, ref, changes) => {
   const progress = progressOf(levels, ref);

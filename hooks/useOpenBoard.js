@@ -14,7 +14,7 @@ const useOpenBoard = () => {
     (ref, options) => {
       if (isPremiumLocked(ref, isPremium)) return navigation.navigate('Premium');
       openBoard({ ref, ...options });
-      navigation.navigate('Board');
+      navigation.navigate('Board', { ref });
     },
     [navigation, isPremium, openBoard],
   );

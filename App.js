@@ -1,5 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
+import { useState } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import CrashNotice from './components/CrashNotice.js';
 import ErrorBoundary from './components/ErrorBoundary.js';
@@ -17,6 +18,8 @@ SplashScreen.preventAutoHideAsync();
 const App = () => {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const { vault, openings, reopen } = useVault();
+  // A browser's address would lead straight back to the screen that crashed.
+  const [hasCrashed, setHasCrashed] = useState(false);
   if (!vault || !(areFontsLoaded || fontError)) return null;
 
   const inApp = (content) => (
@@ -25,14 +28,22 @@ const App = () => {
     </AppProviders>
   );
 
+  const crashNotice = (leave) => {
+    const goHome = () => {
+      setHasCrashed(true);
+      leave();
+    };
+    return inApp(<CrashNotice onLeave={goHome} />);
+  };
+
   // The boundary is outside the providers, so that it catches a fault in the rules too.
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ErrorBoundary key={openings} fallback={(leave) => inApp(<CrashNotice onLeave={leave} />)}>
+      <ErrorBoundary key={openings} fallback={crashNotice}>
         {inApp(
           <ReadGate isWhollyRead={vault.isWhollyRead} onRetry={reopen}>
             <LanguageGate>
-              <Navigator />
+              <Navigator startsAtHome={hasCrashed} />
             </LanguageGate>
           </ReadGate>,
         )}

@@ -74,5 +74,10 @@ export default [
     files: ['scripts/**', 'bench/**', 'e2e/**', 'phone/**', 'plugins/**', '*.config.js'],
     languageOptions: { globals: globals.node },
   },
+  // Playwright reads which fixtures a function needs from its first parameter, even if none.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];

@@ -1,4 +1,5 @@
 import { getDefaultConfig } from 'expo/metro-config.js';
+import { withServiceWorker } from './scripts/serviceWorker.js';
 
 const config = getDefaultConfig(process.cwd());
 
@@ -6,5 +7,7 @@ const config = getDefaultConfig(process.cwd());
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+config.serializer.customSerializer = withServiceWorker(config.serializer.customSerializer);
 
 export default config;

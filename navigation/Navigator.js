@@ -5,6 +5,9 @@ import { useLocale } from '../contexts/LocaleContext.js';
 import { FrozenGames } from '../contexts/ProgressContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import useReducedMotion from '../hooks/useReducedMotion.js';
+import { prepareForOffline } from '../services/offline';
+import AddressedBoard from './AddressedBoard.js';
+import { LINKING } from './linking.js';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,9 +32,18 @@ const FrozenWhenCovered = ({ children }) => (
   <FrozenGames isFrozen={!useIsFocused()}>{children}</FrozenGames>
 );
 
-const screenLayout = ({ children }) => <FrozenWhenCovered>{children}</FrozenWhenCovered>;
+const screenLayout = ({ route, navigation, children }) => (
+  <FrozenWhenCovered>
+    <AddressedBoard route={route} navigation={navigation}>
+      {children}
+    </AddressedBoard>
+  </FrozenWhenCovered>
+);
 
-const Navigator = () => {
+const AT_HOME = { routes: [{ name: 'Home' }] };
+
+/** It starts at the browser's address, unless it `startsAtHome`. */
+const Navigator = ({ startsAtHome }) => {
   const { colors } = useTheme();
   const { t, direction } = useLocale();
   const animation = useReducedMotion() ? 'none' : 'default';
@@ -46,6 +58,9 @@ const Navigator = () => {
 
   return (
     <NavigationContainer
+      linking={LINKING}
+      initialState={startsAtHome ? AT_HOME : undefined}
+      onReady={prepareForOffline}
       theme={theme}
       direction={direction}
       documentTitle={{ formatter: () => t('appName') }}

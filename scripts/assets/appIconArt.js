@@ -69,6 +69,9 @@ export const monochromeIcon = svg(
   ground('fill="white" mask="url(#stencil)"'),
 );
 
+// An installed web app is promised a circle 80% of the canvas wide.
+export const maskableIcon = svg(ground(`fill="${ACCENT}"`), box(colourCell, 590));
+
 export const splashIcon = svg(box(colourCell, 960));
 
 export const favicon = svg(ground(`fill="${ACCENT}" rx="200"`), box(colourCell, 896));

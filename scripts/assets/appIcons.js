@@ -1,17 +1,27 @@
-// Renders the app icons in assets/ from the drawings in appIconArt.js.
+// Renders the app icons from the drawings in appIconArt.js.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { chromium } from '@playwright/test';
 import { chromiumOptions } from '../chromium.js';
-import { adaptiveIcon, favicon, monochromeIcon, splashIcon, storeIcon } from './appIconArt.js';
+import {
+  adaptiveIcon,
+  favicon,
+  maskableIcon,
+  monochromeIcon,
+  splashIcon,
+  storeIcon,
+} from './appIconArt.js';
 
 const ICONS = [
   // The App Store refuses an icon that has an alpha channel.
-  { file: 'icon.png', art: storeIcon, size: 1024, opaque: true },
-  { file: 'adaptive-icon.png', art: adaptiveIcon, size: 1024 },
-  { file: 'monochrome-icon.png', art: monochromeIcon, size: 1024 },
-  { file: 'splash-icon.png', art: splashIcon, size: 512 },
-  { file: 'favicon.png', art: favicon, size: 96 },
+  { file: 'assets/icon.png', art: storeIcon, size: 1024, opaque: true },
+  { file: 'assets/adaptive-icon.png', art: adaptiveIcon, size: 1024 },
+  { file: 'assets/monochrome-icon.png', art: monochromeIcon, size: 1024 },
+  { file: 'assets/splash-icon.png', art: splashIcon, size: 512 },
+  { file: 'assets/favicon.png', art: favicon, size: 96 },
+  { file: 'public/icons/192.png', art: storeIcon, size: 192, opaque: true },
+  { file: 'public/icons/512.png', art: storeIcon, size: 512, opaque: true },
+  { file: 'public/icons/maskable.png', art: maskableIcon, size: 512, opaque: true },
 ];
 
 // The app's own typeface is embedded, so that the digits do not depend on installed fonts.
@@ -36,8 +46,8 @@ try {
   const page = await browser.newPage();
   for (const icon of ICONS) {
     const png = await render(page, icon);
-    writeFileSync(new URL(`../../assets/${icon.file}`, import.meta.url), png);
-    console.log(`assets/${icon.file}: ${png.length} bytes`);
+    writeFileSync(new URL(`../../${icon.file}`, import.meta.url), png);
+    console.log(`${icon.file}: ${png.length} bytes`);
   }
 } finally {
   await browser.close();

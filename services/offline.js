@@ -1,0 +1,2 @@
+/** A phone app has all its files already. */
+export const prepareForOffline = () => {};

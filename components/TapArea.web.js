@@ -1,6 +1,7 @@
 // The web's Pressable renders again for each of hover, focus and press. Here the browser does that
 // work alone: public/index.html dims what is pressed.
 import { StyleSheet, View } from 'react-native';
+import { pressOnce } from '../services/touch/strayTaps.js';
 
 const PRESSING_KEYS = ['Enter', ' '];
 
@@ -11,12 +12,17 @@ const clickOnKey = (event) => {
   event.currentTarget.click();
 };
 
-const TapArea = ({ role, dims, disabled, onPress, style, ...rest }) => (
+// A click that a keyboard or a screen reader makes has no count, and no place.
+const pointOf = (click) => (click.detail > 0 ? click : undefined);
+
+const TapArea = ({ role, dims, repeats, disabled, onPress, style, ...rest }) => (
   <View
     role={role}
     aria-disabled={disabled}
     dataSet={dims && !disabled ? { dims } : undefined}
-    onClick={disabled ? undefined : onPress}
+    onClick={
+      disabled ? undefined : (click) => pressOnce(() => onPress(click), pointOf(click), repeats)
+    }
     onKeyDown={role === 'button' ? undefined : clickOnKey}
     style={[!disabled && styles.live, style]}
     {...rest}

@@ -11,7 +11,7 @@ test('a whole daily played by touch earns a streak that outlives a reload', asyn
 }) => {
   await app.launch();
   await expect(app.element('home-streak')).toHaveText('0');
-  await app.tap('home-daily', 'lesson-done');
+  await app.tap('home-daily');
   await app.solve(puzzle);
   await expect(app.element('result-streak')).toHaveText('1');
   await page.reload();
@@ -127,6 +127,8 @@ test('a solve in one tab reaches another, which cannot then undo it', async ({ a
 for (const [width, height] of [
   [320, 568],
   [390, 844],
+  [568, 320],
+  [844, 390],
   [820, 1180],
   [1280, 720],
 ]) {

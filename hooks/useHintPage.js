@@ -5,7 +5,8 @@ import { hintPage } from '../games/lessons/hintPage.js';
 /** What the open hint shows now, or null. */
 const useHintPage = () => {
   const { hint, game } = useSession();
-  return useMemo(() => hint && hintPage(hint, game.cells), [hint, game.cells]);
+  const { cells, notes } = game;
+  return useMemo(() => hint && hintPage(hint, { cells, notes }), [hint, cells, notes]);
 };
 
 export default useHintPage;

@@ -8,6 +8,9 @@ import { onBoardKey } from '../services/keyboard';
 import { keyedBy } from '../utils/collections.js';
 import useIsForeground from './useIsForeground.js';
 
+// The most thinking time that a crash or a flat battery can lose.
+const SAVE_TIME_EVERY_MS = 10_000;
+
 /**
  * Runs one game: its stopwatch, and the session's inputs, each stamped with the time played.
  * `isHeld` stops it for a reason of the screen's own, such as a sheet.
@@ -30,10 +33,13 @@ const usePlay = ({ game, isPaused }, isHeld) => {
 
   useLayoutEffect(() => {
     if (!isRunning) return undefined;
+    const saveTime = () => actions.saveTimePlayed({ gameId: game.id, elapsedMs: stopwatch.read() });
+    const timer = setInterval(saveTime, SAVE_TIME_EVERY_MS);
     stopwatch.start();
     return () => {
+      clearInterval(timer);
       stopwatch.stop();
-      actions.saveTimePlayed({ gameId: game.id, elapsedMs: stopwatch.read() });
+      saveTime();
     };
   }, [isRunning, stopwatch, actions, game.id]);
 

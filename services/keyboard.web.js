@@ -7,14 +7,17 @@ const PLAIN_KEYS = {
   delete: ['erase'],
   0: ['erase'],
   n: ['switchNoting'],
-  escape: ['closeHint'],
+  escape: ['dismiss'],
 };
 
-/** A layout that types no Latin letter or Western digit there is read by the key's position. */
-const nameOf = ({ key, code }) =>
-  /^([a-z0-9]|\w{2,})$/i.test(key)
-    ? key.toLowerCase()
-    : code.replace(/^(Key|Digit)/, '').toLowerCase();
+/**
+ * A key that types no Latin letter or Western digit is read by its position. That covers other
+ * scripts, layouts whose top row types signs, and any digit with Shift.
+ */
+const nameOf = ({ key, code }) => {
+  const position = code.match(/^(?:Key|Digit|Numpad)(\w)$/)?.[1];
+  return (/^[a-z0-9]$/i.test(key) || !position ? key : position).toLowerCase();
+};
 
 const inputFor = (event) => {
   const name = nameOf(event);
@@ -22,7 +25,12 @@ const inputFor = (event) => {
   if (event.ctrlKey || event.metaKey) {
     return { z: [event.shiftKey ? 'redo' : 'undo'], y: ['redo'] }[name];
   }
-  return /^[1-9]$/.test(name) ? ['pressDigit', { digit: Number(name) }] : PLAIN_KEYS[name];
+  const isDigit = /^[1-9]$/.test(name);
+  // A key that is held down would flick a note, or notes mode, on and off.
+  if (event.repeat && (isDigit || name === 'n')) return undefined;
+  // With Shift, Windows reports a number pad's key as Home or an arrow, and Shift as not pressed.
+  const asNote = event.shiftKey || event.key.length > 1;
+  return isDigit ? ['pressDigit', { digit: Number(name), asNote }] : PLAIN_KEYS[name];
 };
 
 let isArrowing = false;

@@ -1,15 +1,36 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../contexts/LocaleContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import useSafeWindow from '../../hooks/useSafeWindow.js';
 import { SPACE } from '../../theme/spacing.js';
+import Button from '../Button.js';
+import Card from '../Card.js';
+import Label from '../Label.js';
 import Page from '../Page.js';
 import Badges from './Badges.js';
 import BoardTitle from './BoardTitle.js';
+import Grid from './Grid.js';
 import { boardLayout } from './layout.js';
 import Panel from './Panel.js';
-import PausedCover from './PausedCover.js';
-import Playfield from './Playfield.js';
+
+const PausedCover = ({ size, setPaused }) => {
+  const { t } = useLocale();
+  return (
+    <Card style={[styles.cover, { width: size, height: size }]}>
+      <Label variant="heading" role="heading" isCentered>
+        {t('board.paused')}
+      </Label>
+      <Button
+        testID="board-resume"
+        isPrimary
+        icon="play"
+        label={t('board.resume')}
+        onPress={() => setPaused({ isPaused: false })}
+      />
+    </Card>
+  );
+};
 
 /** Takes only what an ordinary tap leaves alone. The parts that a tap changes read the session. */
 const BoardPage = ({ mode, boardRef, state, mistakeId, isPaused, play, onGiveUp, ...badges }) => {
@@ -20,38 +41,49 @@ const BoardPage = ({ mode, boardRef, state, mistakeId, isPaused, play, onGiveUp,
     [width, height, isLargeText],
   );
 
-  const title = (
-    <BoardTitle
-      mode={mode}
-      boardRef={boardRef}
-      isActive={state === 'active'}
-      isPaused={isPaused}
-      setPaused={play.setPaused}
-    />
+  const head = (
+    <View style={{ width: layout.headWidth }}>
+      <View style={styles.title}>
+        <BoardTitle
+          mode={mode}
+          boardRef={boardRef}
+          isActive={state === 'active'}
+          isPaused={isPaused}
+          setPaused={play.setPaused}
+        />
+      </View>
+      <Badges mode={mode} hasFailed={state === 'failed'} {...badges} />
+    </View>
   );
 
-  // Large text needs the title's room, so there it scrolls away with the rest.
   return (
-    <Page header={!isLargeText && title} style={styles.page}>
-      {isLargeText && title}
-      <View style={[styles.column, { width: layout.columnWidth }]}>
-        <Badges mode={mode} hasFailed={state === 'failed'} {...badges} />
-        {isPaused && <PausedCover size={layout.gridSize} setPaused={play.setPaused} />}
-        <Playfield
-          layout={layout}
-          mistakeId={mistakeId}
-          isHidden={isPaused}
-          onSelect={play.selectCell}
-        />
-        <Panel play={play} layout={layout} onGiveUp={onGiveUp} />
+    <Page style={[styles.page, layout.isWide && styles.wide, { gap: layout.gap }]}>
+      {!layout.isWide && head}
+      {isPaused && <PausedCover size={layout.gridSize} setPaused={play.setPaused} />}
+      <Grid layout={layout} mistakeId={mistakeId} isHidden={isPaused} onSelect={play.selectCell} />
+      <View style={[styles.panel, { width: layout.panelWidth }]}>
+        {layout.isWide && head}
+        <View style={[styles.panel, { minHeight: layout.panelHeight }]}>
+          <Panel play={play} layout={layout} onGiveUp={onGiveUp} />
+        </View>
       </View>
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
-  page: { padding: 0, paddingTop: 0, paddingBottom: SPACE.xs, gap: 0 },
-  column: { flexGrow: 1, alignSelf: 'center', gap: SPACE.sm },
+  page: {
+    maxWidth: '100%',
+    alignItems: 'center',
+    padding: 0,
+    paddingTop: 0,
+    paddingBottom: SPACE.xs,
+  },
+  wide: { flexDirection: 'row', justifyContent: 'center', paddingBottom: 0 },
+  // Takes back the title bar's own padding, so that its buttons line up with the badges.
+  title: { marginHorizontal: -SPACE.sm },
+  panel: { gap: SPACE.sm },
+  cover: { alignItems: 'center', justifyContent: 'center' },
 });
 
 export default memo(BoardPage);

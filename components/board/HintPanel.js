@@ -1,71 +1,136 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { patternsShown } from '../../games/sudoku/hintReading.js';
+import useAnnouncement from '../../hooks/useAnnouncement.js';
 import useHintPage from '../../hooks/useHintPage.js';
-import { announce } from '../../services/announcer';
 import { SPACE } from '../../theme/spacing.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
+import Icon from '../Icon.js';
+import IconButton from '../IconButton.js';
 import Label from '../Label.js';
 import Row from '../Row.js';
+import Touchable from '../Touchable.js';
 
-/** Takes the pad's place and no more, so the grid never moves and neither does the Next button. */
-const HintPanel = ({ play, isTight }) => {
-  const page = useHintPage();
+const ROOMY_HEIGHT = 240;
+const ARROW_SIZE = 22;
+
+/** A technique's name opens its lesson. */
+const Title = ({ title, technique, variant }) => {
   const navigation = useNavigation();
   const { t } = useLocale();
-  const { isLargeText } = useTheme();
+  if (!technique) return <Label variant={variant}>{title}</Label>;
+
+  return (
+    <Touchable
+      testID="hint-lesson"
+      aria-label={`${title}, ${t('hint.lesson')}`}
+      onPress={() => navigation.navigate('Lesson', { technique })}
+      style={styles.lesson}
+    >
+      <Label variant={variant}>{title}</Label>
+      <Icon name="school-outline" size={18} tone="accent" />
+    </Touchable>
+  );
+};
+
+/** Shows as many whole lines as fit, and an arrow for as long as there are more below. */
+const ScrollingWords = ({ lineHeight, children }) => {
+  const { t } = useLocale();
+  const scroller = useRef(null);
+  const [room, setRoom] = useState(null);
+  const [needed, setNeeded] = useState(0);
+  const [scrolled, setScrolled] = useState(0);
+  const height = room ? room - (room % lineHeight) : needed;
+
+  return (
+    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+      <ScrollView
+        ref={scroller}
+        testID="hint-words"
+        tabIndex={0}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y)}
+        onContentSizeChange={(_, contentHeight) => setNeeded(contentHeight)}
+        style={[StyleSheet.absoluteFill, room && { height }]}
+        contentContainerStyle={needed > height + 1 && styles.besideArrow}
+      >
+        {children}
+      </ScrollView>
+      {needed > scrolled + height + 1 && (
+        <Touchable
+          testID="hint-more"
+          aria-label={t('hint.more')}
+          onPress={() => scroller.current.scrollTo({ y: scrolled + height - lineHeight })}
+          style={styles.arrow}
+        >
+          <Icon name="arrow-down-circle" size={ARROW_SIZE} tone="accent" />
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+/** Takes the pad's place and no more, so the grid never moves and neither does the Next button. */
+const HintPanel = ({ hint, play, height }) => {
+  const page = useHintPage();
+  const { t } = useLocale();
+  const { isLargeText, text } = useTheme();
   const say = ({ key, values }) => t(key, values);
   const title = say(page.title);
-  const text = page.sentences.map(say).join(' ');
+  const sentences = page.sentences.map(say).join(' ');
+  useAnnouncement(`${title}. ${sentences}`);
 
-  useEffect(() => announce(`${title}. ${text}`), [title, text]);
-
+  const isTight = height < ROOMY_HEIGHT;
+  const variant = isTight ? 'small' : 'body';
   const words = (
-    <>
-      <Row wraps style={styles.heading}>
-        <Label variant={isTight ? 'value' : 'title'} role="heading">
-          {title}
-        </Label>
-        <Label variant="caption" tone="muted">
-          {say(page.caption)}
-        </Label>
-      </Row>
-      <Label testID="hint-text" variant={isTight ? 'small' : 'body'}>
-        {text}
-      </Label>
-    </>
+    <Label testID="hint-text" variant={variant}>
+      {sentences}
+    </Label>
   );
-  const button = { isCompact: true, style: styles.button };
+  const button = { isCompact: true, style: isLargeText ? styles.wrapping : styles.sharing };
 
   return (
     <Card
       testID="hint-panel"
-      style={[styles.panel, isTight && styles.tight, !isLargeText && styles.fitted]}
+      style={[isTight ? styles.tight : styles.roomy, !isLargeText && { height }]}
     >
+      <Row wraps={isLargeText} style={styles.heading}>
+        <Title title={title} technique={page.technique} variant={isTight ? 'value' : 'title'} />
+        <Label variant="caption" tone="muted">
+          {say(page.caption)}
+        </Label>
+      </Row>
       {isLargeText ? (
-        <View>{words}</View>
+        words
       ) : (
-        <View style={styles.window}>
-          <ScrollView key={text} testID="hint-words" tabIndex={0} style={StyleSheet.absoluteFill}>
-            {words}
-          </ScrollView>
-        </View>
+        <ScrollingWords key={sentences} lineHeight={text[variant].lineHeight}>
+          {words}
+        </ScrollingWords>
       )}
-      <Row wraps>
-        <Button
+      <Row wraps={isLargeText} style={isTight && styles.close}>
+        <IconButton
           testID="hint-close"
+          icon="close"
           label={t('common.close')}
-          onPress={() => play.closeHint()}
-          {...button}
+          onPress={() => play.dismiss()}
         />
-        {page.technique && (
+        {hint.page > 0 && (
+          <IconButton
+            testID="hint-back"
+            icon="chevron-left"
+            label={t('common.previous')}
+            onPress={() => play.turnHintBack()}
+          />
+        )}
+        {patternsShown(hint).length > 0 && (
           <Button
-            testID="hint-lesson"
-            label={t('hint.lesson')}
-            onPress={() => navigation.navigate('Lesson', { technique: page.technique })}
+            testID="hint-keep"
+            label={t('hint.keep')}
+            onPress={() => play.keepHint()}
             {...button}
           />
         )}
@@ -82,12 +147,30 @@ const HintPanel = ({ play, isTight }) => {
 };
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACE.sm, padding: SPACE.md },
+  roomy: { gap: SPACE.sm, padding: SPACE.md },
   tight: { gap: SPACE.xs, padding: SPACE.sm, paddingVertical: SPACE.xs },
-  fitted: { flexGrow: 1, maxHeight: 260 },
-  window: { flexGrow: 1, minHeight: 72 },
-  heading: { justifyContent: 'space-between', rowGap: 0, marginBottom: 2 },
-  button: { flexGrow: 1, minWidth: 84 },
+  heading: { justifyContent: 'space-between', zIndex: 1 },
+  // A thumb's target that takes only a line's room.
+  lesson: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: SPACE.xs,
+    paddingVertical: SPACE.md,
+    marginVertical: -SPACE.md,
+  },
+  room: { flex: 1 },
+  besideArrow: { paddingEnd: ARROW_SIZE },
+  arrow: {
+    position: 'absolute',
+    bottom: 0,
+    end: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+  },
+  close: { gap: SPACE.xs },
+  sharing: { flexGrow: 1, flexShrink: 1, paddingVertical: 0, paddingHorizontal: SPACE.xs },
+  wrapping: { flexGrow: 1 },
 });
 
 export default HintPanel;

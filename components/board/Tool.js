@@ -2,44 +2,59 @@ import { memo } from 'react';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
-import { RADIUS, SPACE } from '../../theme/spacing.js';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/spacing.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
 import Touchable, { toggledProps } from '../Touchable.js';
 
-const ICONS = {
-  undo: 'undo-variant',
-  redo: 'redo-variant',
-  erase: 'eraser',
-  notes: 'pencil-outline',
-  fill: 'auto-fix',
-  hint: 'lightbulb-on-outline',
-  giveUp: 'flag-outline',
+// A mode changes what the next tap does, so it is filled in while on. Other toggles get a tick.
+const TOOLS = {
+  undo: { icon: 'undo-variant' },
+  redo: { icon: 'redo-variant' },
+  erase: { icon: 'eraser' },
+  notes: { icon: 'pencil-outline', isMode: true },
+  fill: { icon: 'auto-fix' },
+  hint: { icon: 'lightbulb-on-outline' },
+  giveUp: { icon: 'flag-outline' },
+  highlight: { icon: 'marker' },
+  guide: { icon: 'table-row' },
+  digitFirst: { icon: 'numeric-1-box-outline', isMode: true, testID: 'tool-digit-first' },
 };
 
+// Until large text lets the tools wrap, they have a fixed width that longer labels would not fit.
+const FITTED_LABEL_SIZE = { folded: 11, square: 12 };
+
 /** With `isOn`, true or false, it is a toggle. */
-const Tool = ({ name, height, isFolded, isOn, isDisabled, onPress }) => {
+const Tool = ({ name, height, isFolded, isPill, isOn, isDisabled, repeats, onPress }) => {
   const styles = useStyles();
   const { t } = useLocale();
   const { isLargeText } = useTheme();
-  const tone = isOn ? 'onFill' : 'ink';
+  const { icon, isMode, testID = `tool-${name}` } = TOOLS[name];
+  const isTicked = isOn && !isMode;
+  const tone = isOn && isMode ? 'onFill' : 'ink';
 
   return (
     <Touchable
-      testID={`tool-${name}`}
+      testID={testID}
       disabled={isDisabled}
+      repeats={repeats}
       {...(isOn !== undefined && toggledProps(isOn))}
       onPress={() => onPress()}
       style={[
         styles.tool,
+        isPill ? styles.pill : { minHeight: height },
         isFolded && styles.inRow,
         isLargeText && styles.roomy,
-        isOn && styles.on,
-        { minHeight: height },
+        isOn && (isMode ? styles.filled : styles.ticked),
       ]}
     >
-      <Icon name={ICONS[name]} size={isFolded ? 20 : 22} tone={tone} />
-      <Label variant="tiny" tone={isOn ? tone : 'muted'} isCentered>
+      <Icon name={isTicked ? 'check' : icon} size={isFolded || isPill ? 20 : 24} tone={tone} />
+      <Label
+        variant="tiny"
+        tone={isOn ? tone : 'muted'}
+        maxSize={isLargeText ? undefined : FITTED_LABEL_SIZE[isFolded ? 'folded' : 'square']}
+        isCentered
+      >
         {t(`tools.${name}`)}
       </Label>
     </Touchable>
@@ -56,9 +71,11 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.line,
   },
+  pill: { flexBasis: 0, borderRadius: TOUCH_TARGET / 2 },
   inRow: { flexShrink: 1 },
-  roomy: { padding: SPACE.xs, paddingHorizontal: SPACE.sm },
-  on: { backgroundColor: colors.accent, borderColor: colors.accent },
+  roomy: { flexBasis: 'auto', padding: SPACE.xs, paddingHorizontal: SPACE.sm },
+  filled: { backgroundColor: colors.accent, borderColor: colors.accent },
+  ticked: { backgroundColor: colors.selected, borderColor: colors.selected },
 }));
 
 export default memo(Tool);

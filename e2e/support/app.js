@@ -1,4 +1,5 @@
 // The web export in a browser, in a player's words.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base } from '@playwright/test';
 import { TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { Player } from '../../games/__tests__/support/player.js';
@@ -6,14 +7,24 @@ import { NOTHING_SAVED } from '../../games/progress/saved.js';
 import { serve } from '../../scripts/serve.js';
 import { changesBetween } from '../../services/storage/format.js';
 
+/** Any control must work this long after the tap that brought it up. */
+export const LOOK_MS = 500;
+
 export const taughtPlayer = (settings) =>
   new Player().does('changeSettings', { changes: { seenLessons: TECHNIQUE_IDS, ...settings } });
 
 export const appOn = (page, url) => {
   // Covered screens stay in the page, hidden.
   const element = (testID) => page.getByTestId(testID).filter({ visible: true });
+  // Like a person, it looks before it taps again, except from one cell or key to another.
+  let last = { at: 0 };
   const tap = async (...testIDs) => {
-    for (const testID of testIDs) await element(testID).tap();
+    for (const testID of testIDs) {
+      const repeats = /^(cell|key)-/.test(testID);
+      if (!(repeats && last.repeats)) await sleep(Math.max(0, last.at + LOOK_MS - Date.now()));
+      await element(testID).tap();
+      last = { at: Date.now(), repeats };
+    }
   };
   const board = () =>
     page

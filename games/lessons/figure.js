@@ -2,12 +2,12 @@
 //   board      the digits on the grid
 //   shades     by cell, the name of a theme colour
 //   marks      the candidates to draw: { cell, digit, look }, where look is plain, circle,
-//              square, struck (by this step) or gone (by an earlier one)
+//              square, struck (by this step) or gone (before it)
 //   links      lines between candidates: { from, to, digit, isArrow }
 //   isOneDigit whether the marks are all of one digit, so that each has a whole cell to itself
 //   focus      the pattern's cells, for a screen reader
-import { candidatesOf, digitAt, digitsOf } from '../../engine/candidates.js';
-import { CELLS, UNITS, UNITS_OF } from '../../engine/units.js';
+import { bitOf, candidatesOf, digitAt, digitsOf } from '../../engine/candidates.js';
+import { CELLS, UNITS, UNITS_OF, sees } from '../../engine/units.js';
 import { keyedBy } from '../../utils/collections.js';
 import { whereToLook } from './explanation.js';
 
@@ -19,10 +19,13 @@ const isOneDigit = (technique) =>
 const shade = (cells, colour) => keyedBy(cells, () => colour);
 const cellsOf = (units) => units.flatMap((unit) => UNITS[unit]);
 
-export const plainFigure = (board, shades = {}) => ({
+/** `masks` are the candidates to draw in each empty cell. */
+export const plainFigure = (board, shades, masks = []) => ({
   board,
   shades,
-  marks: [],
+  marks: masks.flatMap((mask, cell) =>
+    digitsOf(digitAt(board, cell) ? 0 : mask).map((digit) => ({ cell, digit, look: 'plain' })),
+  ),
   links: [],
   focus: [],
 });
@@ -30,11 +33,10 @@ export const plainFigure = (board, shades = {}) => ({
 export const unitFigure = (board, unit) => plainFigure(board, shade(UNITS[unit], 'peer'));
 
 /** Only the candidates that the argument speaks of: the rest would bury it. */
-const relevantCandidates = ({ technique, cells, digits, units, eliminations }, board) => {
+const relevantCandidates = ({ technique, cells, digits, units, eliminations }, masks) => {
   const scope = SINGLE_DIGIT_PATTERNS.includes(technique)
     ? CELLS
     : [...new Set([...cellsOf(units), ...cells, ...eliminations.map(({ cell }) => cell)])];
-  const masks = candidatesOf(board);
   return scope.flatMap((cell) =>
     digitsOf(masks[cell])
       .filter((digit) => !isOneDigit(technique) || digit === digits[0])
@@ -53,14 +55,24 @@ const patternLook = ({ technique, cells, digits, colors, links }, { cell, digit 
   return digits.includes(digit) ? 'circle' : 'plain';
 };
 
+/** The copies of a digit that keep it out of a unit's other empty cells, with none to spare. */
+const blockersOf = (board, digit, unit) => {
+  const emptyCells = UNITS[unit].filter((cell) => !digitAt(board, cell));
+  const blockedBy = (copies) =>
+    emptyCells.filter((cell) => copies.some((copy) => sees(cell, copy))).length;
+  const copies = CELLS.filter((cell) => digitAt(board, cell) === digit);
+  return copies.reduce((kept, copy) => {
+    const others = kept.filter((other) => other !== copy);
+    return blockedBy(others) === blockedBy(kept) ? others : kept;
+  }, copies);
+};
+
 const patternShades = ({ technique, cells, digits, units, colors }, board) => {
   if (technique === 'coloring') {
     return { ...shade(colors[0], 'sameDigit'), ...shade(colors[1], 'selected') };
   }
   const around = technique === 'nakedSingle' ? UNITS_OF[cells[0]] : units;
-  const blockers = CELLS.filter(
-    (cell) => technique === 'hiddenSingle' && digitAt(board, cell) === digits[0],
-  );
+  const blockers = technique === 'hiddenSingle' ? blockersOf(board, digits[0], units[0]) : [];
   return {
     ...shade(cellsOf(around), 'peer'),
     ...shade(blockers, 'selected'),
@@ -68,15 +80,19 @@ const patternShades = ({ technique, cells, digits, units, colors }, board) => {
   };
 };
 
-/** `deduction.candidates`, where a hint gives them, are what its earlier steps have left. */
+/**
+ * `deduction.candidates`, where a hint gives them, are what strikes and earlier steps have left.
+ * A single rests on those that have gone, so its figure shows them crossed out.
+ */
 export const patternFigure = (board, deduction) => {
   const { technique, candidates = candidatesOf(board), links = [] } = deduction;
+  const drawn = deduction.placement ? candidatesOf(board) : candidates;
   const lookOf = (mark) =>
     digitsOf(candidates[mark.cell]).includes(mark.digit) ? patternLook(deduction, mark) : 'gone';
   return {
     board,
     shades: patternShades(deduction, board),
-    marks: relevantCandidates(deduction, board).map((mark) => ({ ...mark, look: lookOf(mark) })),
+    marks: relevantCandidates(deduction, drawn).map((mark) => ({ ...mark, look: lookOf(mark) })),
     links: links.map((link) => ({ ...link, isArrow: technique === 'xyChain' })),
     isOneDigit: isOneDigit(technique),
     focus: deduction.cells,
@@ -95,8 +111,8 @@ export const resultFigure = (board, deduction) => {
   };
 };
 
-/** The place to look, shaded. Singles need no candidates; the rest cannot be seen without. */
-export const nudgeFigure = (board, deduction) => {
+/** Shades the place to look. A single keeps the player's `notes`; the rest need all candidates. */
+export const nudgeFigure = (board, deduction, notes) => {
   const { unit, cell, digit } = whereToLook(deduction);
   const shades = {
     ...shade(UNITS[unit] ?? [], 'peer'),
@@ -105,10 +121,11 @@ export const nudgeFigure = (board, deduction) => {
       'sameDigit',
     ),
   };
-  const marks = candidatesOf(board).flatMap((mask, each) =>
-    digitsOf(deduction.placement ? 0 : mask)
-      .filter((candidate) => !digit || candidate === digit)
-      .map((candidate) => ({ cell: each, digit: candidate, look: 'plain' })),
+  if (deduction.placement) return plainFigure(board, shades, notes);
+  const { candidates = candidatesOf(board) } = deduction;
+  return plainFigure(
+    board,
+    shades,
+    digit ? candidates.map((mask) => mask & bitOf(digit)) : candidates,
   );
-  return { ...plainFigure(board, shades), marks };
 };

@@ -52,6 +52,7 @@ const playInput = (state, action) => {
   if (isAheadOf(session.game, today)) return { saved, session: null };
   const next = SESSION_INPUTS[action.type](session, action, {
     autoRemoveNotes: saved.settings.autoRemoveNotes,
+    digitFirst: saved.settings.digitFirst,
     mistakeLimit: mistakeLimitOf(session.game.mode, hasPremium(saved.entitlement, now)),
   });
   if (next === session) return state;

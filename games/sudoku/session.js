@@ -1,59 +1,155 @@
-// A game together with what the player is doing on it: selection, notes mode, pause and hint.
-// Every input returns the same session when it has no effect.
-import { findHint } from '../../engine/hints.js';
+// A Session is the open board, with what the player is doing on it. Only its game is saved.
+//   puzzle       the board's givens, solution and grade
+//   game         the Game (game.js)
+//   selected     a cell, or null
+//   litDigit     the digit last selected or placed, or 0. It stays lit while empty cells are tried.
+//   chosenDigit  the key that taps on cells write with digit first, or 0
+//   tappedAtMs   the time played at the tap that selected or chose, or null once that was used
+//   isPaused     whether the board is hidden and its timer stopped
+//   hint         the open Hint (engine/hints.js) with the `page` shown, or null
+//   event        the last move, for sound, touch, speech and animation; or null
+//     serial       counts the events, so that each is answered once
+//     kind         place, unit, solved, mistake, noteOn, noteOff, erase, fill, strike, undo or redo
+//     cell, digit  where and what, if the move was about one cell
+//     units        those that a digit completed
+//     count        how many candidates a hint struck
+//   outcome      once solved, what the result sheet tells (../progress/endings.js); else null
+import { bitOf, digitAt } from '../../engine/candidates.js';
+import { findHint, struckAfter } from '../../engine/hints.js';
 import { MODE_RULES } from '../modes.js';
 import { completeUnitsAt, stepFrom } from './board.js';
-import { eraseCell, fillNotes, placeDigit, redo, toggleNote, undo } from './game.js';
+import {
+  cellOfGroup,
+  eraseCell,
+  fillNotes,
+  placeDigit,
+  redo,
+  strikeOut,
+  toggleNote,
+  undo,
+} from './game.js';
+import { lastPageOf, patternsShown, startReading, turnToPage } from './hintReading.js';
+
+/** A second tap within this time is a thumb that bounced, not a change of mind. */
+export const BOUNCE_MS = 400;
+
+const NO_SELECTION = { selected: null, litDigit: 0, chosenDigit: 0, tappedAtMs: null };
 
 export const newSession = (puzzle, game) => ({
   puzzle,
   game,
-  selected: null,
-  isNoting: false,
+  ...NO_SELECTION,
   isPaused: false,
   hint: null,
-  // The last thing that happened, for sound and animation. Never saved, so a restore is silent.
   event: null,
   outcome: null,
 });
 
-const withGame = (session, game, kind, detail) =>
-  game === session.game
-    ? session
-    : { ...session, game, event: { serial: (session.event?.serial ?? 0) + 1, kind, ...detail } };
+const select = (session, cell) => ({
+  ...session,
+  hint: null,
+  selected: cell,
+  litDigit: digitAt(session.game.cells, cell) || session.litDigit,
+  tappedAtMs: null,
+});
 
-const place = (session, cell, digit, { autoRemoveNotes, mistakeLimit }) => {
-  const { puzzle } = session;
-  const game = placeDigit(session.game, puzzle, cell, digit, autoRemoveNotes);
-  if (game.mistakes > session.game.mistakes) {
-    const state = game.mistakes >= mistakeLimit ? 'failed' : game.state;
-    return withGame(session, { ...game, state }, 'mistake', { cell, digit });
-  }
-  if (game.state === 'solved') return withGame(session, game, 'solved', { cell, digit });
-  const units = completeUnitsAt(game.cells, puzzle, cell);
-  return withGame(session, game, units.length ? 'unit' : 'place', { cell, digit, units });
+/** The cell that a move was about becomes the selected one. */
+const afterMove = (session, game, kind, detail = {}) => {
+  if (game === session.game) return session;
+  const event = { serial: (session.event?.serial ?? 0) + 1, kind, cell: null, ...detail };
+  const moved = { ...session, game, event, hint: null, tappedAtMs: null };
+  return event.cell === null ? moved : select(moved, event.cell);
 };
 
+const place = (session, placement, { autoRemoveNotes, mistakeLimit }) => {
+  const { puzzle } = session;
+  const { cell, digit } = placement;
+  const game = placeDigit(session.game, puzzle, placement, autoRemoveNotes);
+  if (game.mistakes > session.game.mistakes) {
+    const state = game.mistakes >= mistakeLimit ? 'failed' : game.state;
+    return afterMove(session, { ...game, state }, 'mistake', { cell, digit });
+  }
+  if (game.state === 'solved') return afterMove(session, game, 'solved', { cell, digit });
+  const units = completeUnitsAt(game.cells, puzzle, cell);
+  return afterMove(session, game, units.length ? 'unit' : 'place', { cell, digit, units });
+};
+
+const note = (session, cell, digit) => {
+  const game = toggleNote(session.game, cell, digit);
+  const kind = game.notes[cell] & bitOf(digit) ? 'noteOn' : 'noteOff';
+  return afterMove(session, game, kind, { cell, digit });
+};
+
+const write = (session, { cell, digit, asNote }, rules) =>
+  asNote || session.game.isNoting
+    ? note(session, cell, digit)
+    : place(session, { cell, digit }, rules);
+
 const erase = (session, cell) =>
-  withGame(session, eraseCell(session.game, session.puzzle, cell), 'erase');
+  afterMove(session, eraseCell(session.game, session.puzzle, cell), 'erase', { cell });
+
+const retrace = (session, kind, shift, groups) =>
+  groups.length
+    ? afterMove(session, shift(session.game), kind, { cell: cellOfGroup(groups.at(-1)) })
+    : session;
+
+/** Tapping again what was selected, with no move in between, lets go of it. */
+const isLettingGo = ({ tappedAtMs }, elapsedMs) =>
+  tappedAtMs !== null && elapsedMs - tappedAtMs > BOUNCE_MS;
+
+const selectCell = (session, { cell, asNote, elapsedMs }, rules) => {
+  if (rules.digitFirst && session.chosenDigit) {
+    if (digitAt(session.game.cells, cell)) return select(session, cell);
+    return write(session, { cell, digit: session.chosenDigit, asNote }, rules);
+  }
+  return cell === session.selected && isLettingGo(session, elapsedMs)
+    ? { ...session, ...NO_SELECTION }
+    : { ...select(session, cell), tappedAtMs: elapsedMs };
+};
+
+const chooseDigit = (session, { digit, elapsedMs }) =>
+  digit === session.chosenDigit && isLettingGo(session, elapsedMs)
+    ? { ...session, ...NO_SELECTION }
+    : { ...session, ...NO_SELECTION, chosenDigit: digit, tappedAtMs: elapsedMs };
+
+const pressDigit = (session, action, rules) => {
+  if (rules.digitFirst) return chooseDigit(session, action);
+  if (session.selected === null) return { ...session, litDigit: action.digit };
+  return write(session, { ...action, cell: session.selected }, rules);
+};
 
 const openHint = (session) => {
   const { game, puzzle } = session;
   if (!MODE_RULES[game.mode].hasHints) return session;
-  return {
-    ...session,
-    game: { ...game, hintsUsed: game.hintsUsed + 1 },
-    // `shown` counts the steps revealed; none is the nudge.
-    hint: { ...findHint(game.cells, puzzle), shown: 0 },
-  };
+  const reading = startReading(game, findHint(game.cells, puzzle, game.struck));
+  // The hint hides the pad, so no digit stays chosen where the player cannot see it.
+  return { ...session, ...reading, chosenDigit: 0, tappedAtMs: null };
 };
 
-const advanceHint = (session, _, rules) => {
-  const { wrongCell, steps, shown } = session.hint;
-  if (!steps) return erase({ ...session, hint: null, selected: wrongCell }, wrongCell);
-  if (shown < steps.length) return { ...session, hint: { steps, shown: shown + 1 } };
-  const { cell, digit } = steps.at(-1).placement;
-  return place({ ...session, hint: null, selected: cell }, cell, digit, rules);
+/** What the last page offers: to mend a slip, or to place the digit. */
+const applyHint = (session, rules) => {
+  const { game, puzzle } = session;
+  const { wrongCell, struckCell, steps } = session.hint;
+  if (wrongCell !== undefined) return erase(session, wrongCell);
+  if (!steps) return note(session, struckCell, digitAt(puzzle.solution, struckCell));
+  return place(
+    session,
+    { ...steps.at(-1).placement, struck: struckAfter(game.struck, steps) },
+    rules,
+  );
+};
+
+const turnHint = (session, pages) => ({
+  ...session,
+  ...turnToPage(session.game, session.hint, session.hint.page + pages),
+});
+
+const keepHint = (session) => {
+  const { game, puzzle, hint } = session;
+  const patterns = patternsShown(hint);
+  return afterMove(session, strikeOut(game, puzzle, struckAfter(game.struck, patterns)), 'strike', {
+    count: patterns.flatMap(({ eliminations }) => eliminations).length,
+  });
 };
 
 const when = (isAllowed) => (input) => (session, action, rules) =>
@@ -65,29 +161,37 @@ const onGrid = when(({ isPaused, hint }) => !isPaused && !hint);
 const onCell = when(({ isPaused, hint, selected }) => !isPaused && !hint && selected !== null);
 const inHint = when(({ isPaused, hint }) => !isPaused && hint);
 
-/** Each takes the session, the action and `{ autoRemoveNotes, mistakeLimit }`. */
+/**
+ * Each takes the session, the action and `{ autoRemoveNotes, digitFirst, mistakeLimit }`, and gives
+ * the same session when it has no effect.
+ */
 export const SESSION_INPUTS = {
-  // Going back to the grid closes a hint: the nudge may have been enough.
-  selectCell: unpaused((session, { cell }) => ({ ...session, hint: null, selected: cell })),
-  moveSelection: unpaused((session, { rows, columns }) => ({
-    ...session,
-    hint: null,
-    selected: session.selected === null ? 0 : stepFrom(session.selected, rows, columns),
-  })),
-  switchNoting: onGrid((session) => ({ ...session, isNoting: !session.isNoting })),
-  pressDigit: onCell((session, { digit }, rules) =>
-    session.isNoting
-      ? withGame(session, toggleNote(session.game, session.selected, digit), 'note')
-      : place(session, session.selected, digit, rules),
+  selectCell: unpaused(selectCell),
+  moveSelection: unpaused((session, { rows, columns }) =>
+    select(session, session.selected === null ? 0 : stepFrom(session.selected, rows, columns)),
   ),
+  // Closes the hint if one is open, and else clears the selection.
+  dismiss: unpaused((session) => ({
+    ...session,
+    ...(session.hint ? { hint: null } : NO_SELECTION),
+  })),
+  switchNoting: onGrid((session) => ({
+    ...session,
+    game: { ...session.game, isNoting: !session.game.isNoting },
+    tappedAtMs: null,
+  })),
+  pressDigit: onGrid(pressDigit),
   erase: onCell((session) => erase(session, session.selected)),
   fillNotes: onGrid((session) =>
-    withGame(session, fillNotes(session.game, session.puzzle), 'note'),
+    afterMove(session, fillNotes(session.game, session.puzzle), 'fill'),
   ),
-  undo: onGrid((session) => withGame(session, undo(session.game), 'erase')),
-  redo: onGrid((session) => withGame(session, redo(session.game), 'note')),
+  undo: onGrid((session) => retrace(session, 'undo', undo, session.game.history)),
+  redo: onGrid((session) => retrace(session, 'redo', redo, session.game.undone)),
   openHint: onGrid(openHint),
-  advanceHint: inHint(advanceHint),
-  closeHint: inHint((session) => ({ ...session, hint: null })),
+  advanceHint: inHint((session, _, rules) =>
+    session.hint.page < lastPageOf(session.hint) ? turnHint(session, 1) : applyHint(session, rules),
+  ),
+  turnHintBack: inHint((session) => turnHint(session, -1)),
+  keepHint: inHint(keepHint),
   setPaused: anyTime((session, { isPaused }) => ({ ...session, isPaused })),
 };

@@ -1,5 +1,6 @@
 // Plays the app's reducer in a player's words, with a clock and a zone that a test sets.
 import { digitAt } from '../../../engine/candidates.js';
+import { findHint } from '../../../engine/hints.js';
 import { DIGITS } from '../../../engine/units.js';
 import { dateReaderFor } from '../../../utils/dates.js';
 import { currentStreak } from '../../daily/streak.js';
@@ -82,7 +83,8 @@ export class Player {
   }
 
   enters(cell, digit = this.answerAt(cell)) {
-    return this.does('selectCell', { cell }).does('pressDigit', { digit });
+    if (this.session?.selected !== cell) this.does('selectCell', { cell });
+    return this.does('pressDigit', { digit });
   }
 
   notes(cell, digit) {
@@ -92,6 +94,25 @@ export class Player {
   errs(times = 1) {
     const [cell] = this.openCells;
     for (const digit of this.wrongDigitsAt(cell).slice(0, times)) this.enters(cell, digit);
+    return this;
+  }
+
+  /** Places every digit that needs no pattern, up to where a solver would be stuck. */
+  playsSingles() {
+    for (;;) {
+      const [{ placement }] = findHint(
+        this.game.cells,
+        this.session.puzzle,
+        this.game.struck,
+      ).steps;
+      if (!placement) return this;
+      this.enters(placement.cell);
+    }
+  }
+
+  takesHint() {
+    this.does('openHint');
+    while (this.session.hint) this.does('advanceHint');
     return this;
   }
 

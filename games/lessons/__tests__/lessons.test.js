@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import LEVELS from '../../../data/campaign.json' with { type: 'json' };
+import { bitOf } from '../../../engine/candidates.js';
 import { TECHNIQUE_IDS } from '../../../engine/ladder.js';
-import { hintTrail } from '../../../scripts/pipeline/hintTrail.js';
+import { UNITS, sees } from '../../../engine/units.js';
+import { hintTrail } from '../../../engine/walkthrough.js';
 import { range } from '../../../utils/collections.js';
 import { lessonOf } from '../cards.js';
 import { explain } from '../explanation.js';
@@ -54,7 +56,7 @@ test('a hint counts its steps only when it has several', () => {
   const trail = [...hintTrail(LEVELS.find((level) => level.hardestTechnique === 'nakedPairs'))];
   const captionOf = (stepCount) => {
     const { board, steps } = trail.find((hint) => hint.steps.length === stepCount);
-    return say(hintPage({ steps, shown: 1 }, board).caption);
+    return say(hintPage({ steps, page: 1 }, { cells: board }).caption);
   };
   expect([captionOf(1), captionOf(2)]).toEqual(['Hint', 'Hint · step 1 of 2']);
 });
@@ -65,7 +67,9 @@ test('every hint of the campaign has its words, strikes what it eliminates and c
 
   for (const puzzle of LEVELS.filter((_, level) => level % 2)) {
     for (const { board, steps } of hintTrail(puzzle)) {
-      const pages = range(steps.length + 1).map((shown) => hintPage({ steps, shown }, board));
+      const pages = range(steps.length * 2).map((page) =>
+        hintPage({ steps, page }, { cells: board }),
+      );
       const words = pages.flatMap((page) => [
         page.caption,
         page.title,
@@ -76,7 +80,7 @@ test('every hint of the campaign has its words, strikes what it eliminates and c
 
       steps.forEach((step, at) => {
         const marked = (...looks) =>
-          pages[at + 1].figure.marks.filter(({ look }) => looks.includes(look));
+          pages[at * 2 + 1].figure.marks.filter(({ look }) => looks.includes(look));
         expect(asText(marked('struck'))).toEqual(asText(step.eliminations));
         expect(marked('circle', 'square').filter(({ cell }) => !step.cells.includes(cell))).toEqual(
           [],
@@ -86,4 +90,42 @@ test('every hint of the campaign has its words, strikes what it eliminates and c
     }
   }
   expect(techniques).toEqual(new Set(TECHNIQUE_IDS));
+});
+
+describe('a hint’s figures', () => {
+  const pagesOf = (technique, page, notes) =>
+    LEVELS.filter((_, level) => level % 15 === 0)
+      .flatMap((puzzle) => [...hintTrail(puzzle)])
+      .filter(({ steps }) => steps[Math.floor(page / 2)]?.technique === technique)
+      .map((hint) => ({ ...hint, ...hintPage({ ...hint, page }, { cells: hint.board, notes }) }));
+
+  test('keep the player’s own notes in view at the nudge for a single', () => {
+    const [{ board, figure }] = pagesOf('nakedSingle', 0, Array(81).fill(bitOf(4)));
+    const emptyCells = range(81).filter((cell) => board[cell] === '0');
+    expect(figure.marks).toEqual(emptyCells.map((cell) => ({ cell, digit: 4, look: 'plain' })));
+  });
+
+  test('give a later step a nudge that marks nothing and leaves out what is struck', () => {
+    const pages = pagesOf('lockedCandidates', 2);
+    expect(pages.length).toBeGreaterThan(0);
+    for (const { steps, sentences, figure } of pages) {
+      const isLive = ({ cell, digit }) => steps[1].candidates[cell] & bitOf(digit);
+      expect(sentences.map(say)).toEqual([expect.stringMatching(/^Look at/)]);
+      expect(figure.marks.filter((mark) => mark.look !== 'plain' || !isLive(mark))).toEqual([]);
+    }
+  });
+
+  test('light a digit for a hidden single only if it alone rules out a cell', () => {
+    const pages = pagesOf('hiddenSingle', 1);
+    expect(pages.length).toBeGreaterThan(100);
+    for (const { board, steps, figure } of pages) {
+      const lit = range(81).filter((cell) => figure.shades[cell] === 'selected');
+      const emptyCells = UNITS[steps[0].units[0]].filter((cell) => board[cell] === '0');
+      const blockers = emptyCells.map((cell) => lit.filter((copy) => sees(copy, cell)));
+      expect(new Set(blockers.filter(({ length }) => length === 1).flat())).toEqual(new Set(lit));
+
+      const marked = figure.marks.map(({ cell }) => cell);
+      expect(emptyCells.filter((_, at) => blockers[at].length === 0)).toEqual(marked);
+    }
+  });
 });

@@ -22,7 +22,11 @@ test('the guided unit is the nearest to full: rows, then columns, then boxes, lo
 });
 
 test('a selection shades its row, column and box, and every cell with its digit', () => {
-  const shades = shadesOf(solution, 40, { highlight: true });
+  const shades = shadesOf(
+    solution,
+    { selected: 40, highlighted: Number(solution[40]) },
+    { highlight: true },
+  );
   expect(cellsShaded(shades, 'selected')).toEqual([40]);
   expect(cellsShaded(shades, 'peer')).toEqual([...PEERS[40]].sort((a, b) => a - b));
   expect(cellsShaded(shades, 'sameDigit').map((cell) => solution[cell])).toEqual(
@@ -31,7 +35,11 @@ test('a selection shades its row, column and box, and every cell with its digit'
 });
 
 test('with highlight off only the selection and the guide are shaded', () => {
-  const shades = shadesOf(withGaps(0), 40, { highlight: false, guide: true });
+  const shades = shadesOf(
+    withGaps(0),
+    { selected: 40, highlighted: 0 },
+    { highlight: false, guide: true },
+  );
   expect(cellsShaded(shades, 'guide')).toEqual(UNITS[0]);
   expect(cellsShaded(shades, 'surface')).toHaveLength(71);
 });

@@ -12,7 +12,7 @@
 //   canReplay                            whether a solved board can be played again
 //   finalRecord(saved, ref)              a completion that no replay changes, if there is one
 //   tier(solve)                          the tier under which Stats counts the solve
-//   bestTime(saved, solve)               the best time that the solve competes with
+//   bestTime(saved, solve)               the best time that the solve has to beat, or null
 //   afterSolve(saved, solve)             the saved parts that a solve changes
 //   afterLoss(saved, ref)                those that a failed or abandoned game changes
 //   hasCredited(saved, solve)            whether afterSolve's changes are there already
@@ -31,7 +31,6 @@ const USUAL = {
   canReplay: true,
   finalRecord: () => undefined,
   tier: (solve) => PACKS.find(({ techniqueId }) => techniqueId === solve.hardestTechnique).tier,
-  bestTime: ({ totals }, { mode }) => totals.modes[mode].bestTimeMs,
   afterLoss: () => ({}),
   outcome: () => ({}),
 };

@@ -1,4 +1,4 @@
-import { dayOfMonth, weekdayOf } from '../utils/dates.js';
+import { dayOfMonth, weekdayOf, yearOf } from '../utils/dates.js';
 
 // These languages write the first of a month as an ordinal, and every other day as a plain number.
 const FIRST_OF_MONTH = { fr: '1er', it: '1º', 'pt-BR': '1º' };
@@ -9,8 +9,6 @@ const MONTH_FIRST = {
   dayAndMonth: ({ month, day, year }) => [`${month} ${day}`, year],
   full: ({ weekday, month, day, year }) => [weekday, `${month} ${day}`, year],
 };
-
-const yearOf = (key) => key.slice(0, 4);
 
 /**
  * Names of months and days come from the language file: Intl would change digits and calendar.

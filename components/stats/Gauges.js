@@ -18,11 +18,8 @@ const RING = {
 const LENGTH = 2 * Math.PI * RING.r;
 const TONES = { focus: 'accent', logic: 'violet', memory: 'done' };
 
-// The mark keeps the sign in front of its number in a right-to-left language.
-const signed = (change) => `\u200e${change < 0 ? '−' : '+'}${Math.abs(change)}`;
-
-/** Focus, Logic and Memory, with how a solve moved them if there are `changes`. */
-const Gauges = ({ profile, changes }) => {
+/** Focus, Logic and Memory. */
+const Gauges = ({ profile }) => {
   const { t } = useLocale();
   const { colors } = useTheme();
 
@@ -46,15 +43,6 @@ const Gauges = ({ profile, changes }) => {
           <Label variant="small" tone="muted" isCentered>
             {t(`stats.scores.${score}`)}
           </Label>
-          {changes && (
-            <Label
-              testID={`change-${score}`}
-              variant="value"
-              tone={changes[score] > 0 ? 'done' : 'muted'}
-            >
-              {signed(changes[score])}
-            </Label>
-          )}
         </View>
       ))}
     </Row>

@@ -9,6 +9,7 @@ export const ENDLESS = {
   next: (ref) => stageRef(depthOf(ref) + 1),
   hasHints: false,
   canReplay: false,
+  bestTime: ({ totals }, { hardestTechnique }) => totals.techniques[hardestTechnique].bestTimeMs,
   afterSolve: ({ endless }, { ref }) => ({ endless: passStage(endless, depthOf(ref)) }),
   hasCredited: ({ endless }, { ref }) => endless.bestDepth > depthOf(ref),
 };

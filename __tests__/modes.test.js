@@ -119,6 +119,14 @@ describe('lessons', () => {
     expect(isShown('home-learn')).toBe(false);
   });
 
+  test('are not seen by going back early, but are by reaching the last card', async () => {
+    await launch();
+    await tap('home-learn', 'back');
+    expect(isShown('home-learn')).toBe(true);
+    await tap('home-learn', ...Array(5).fill('lesson-next'), 'back');
+    expect(isShown('home-learn')).toBe(false);
+  });
+
   test.each([
     ['a pack', ['home-campaign', 'pack-3', 'pack-lesson'], 'Naked pairs'],
     ['an endless stage', ['home-endless', 'endless-lesson'], 'Hidden single'],

@@ -55,7 +55,15 @@ const LessonScreen = ({ navigation, route }) => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
   }, [shown]);
 
-  useEffect(() => markLessonSeen({ technique }), [markLessonSeen, technique]);
+  // Backing out early leaves the lesson unseen, so that it is offered again.
+  useEffect(() => {
+    if (shown === last) markLessonSeen({ technique });
+  }, [shown, last, markLessonSeen, technique]);
+
+  const finish = () => {
+    markLessonSeen({ technique });
+    navigation.goBack();
+  };
 
   const footer = (
     <Row wraps style={styles.footer}>
@@ -64,6 +72,7 @@ const LessonScreen = ({ navigation, route }) => {
         icon="chevron-left"
         label={t('common.previous')}
         disabled={shown === 0}
+        repeats
         onPress={() => turn(-1)}
       />
       <Button
@@ -71,7 +80,7 @@ const LessonScreen = ({ navigation, route }) => {
         isPrimary={shown === last}
         isCompact
         label={t('common.done')}
-        onPress={navigation.goBack}
+        onPress={finish}
         style={styles.done}
       />
       {shown < last && (
@@ -80,6 +89,7 @@ const LessonScreen = ({ navigation, route }) => {
           isPrimary
           isCompact
           label={t('common.next')}
+          repeats
           onPress={() => turn(1)}
           style={styles.next}
         />

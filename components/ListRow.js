@@ -1,18 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext.js';
+import { themedStyles } from '../hooks/themedStyles.js';
 import useSafeWindow from '../hooks/useSafeWindow.js';
 import { SPACE } from '../theme/spacing.js';
 import Label from './Label.js';
 import Touchable from './Touchable.js';
 
 // The least window width that leaves long words room beside a picture, at the usual text size.
-const WIDTH_FOR_ONE_ROW = 280;
+const WIDTH_FOR_ONE_ROW = 250;
 
 /**
  * A row to tap in a card: a picture, a title over a grey line, and a mark at the end. Large words
  * go under the picture and the mark, where they have the whole width.
  */
 const ListRow = ({ leading, title, variant, line, trailing, style, ...rest }) => {
+  const styles = useStyles();
   const { textScale } = useTheme();
   const isStacked = useSafeWindow().width < WIDTH_FOR_ONE_ROW * textScale && Boolean(leading);
 
@@ -37,11 +39,21 @@ const ListRow = ({ leading, title, variant, line, trailing, style, ...rest }) =>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.md, padding: SPACE.md },
-  stacked: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.xs },
+  // A line keeps each picture with its own words. The first row's lies on the card's border.
+  stacked: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACE.xs,
+    marginTop: -1,
+    marginHorizontal: SPACE.md,
+    paddingHorizontal: 0,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
   words: { flex: 1 },
   wordsBelow: { width: '100%' },
-});
+}));
 
 export default ListRow;

@@ -10,7 +10,10 @@ import Card from '../Card.js';
 import RadioRow from '../RadioRow.js';
 
 const swatchOf = ({ pageBottom, frame, accent }) => (
-  <View style={[styles.swatch, { backgroundColor: pageBottom, borderColor: frame }]}>
+  <View
+    testID="swatch"
+    style={[styles.swatch, { backgroundColor: pageBottom, borderColor: frame }]}
+  >
     <View style={[styles.dot, { backgroundColor: accent }]} />
   </View>
 );

@@ -79,5 +79,8 @@ export default [
     files: ['e2e/**'],
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
-  { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  {
+    files: [...TESTS, 'phone/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
 ];

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import BoardPage from '../components/board/BoardPage.js';
 import FailureSheet from '../components/modals/FailureSheet.js';
 import GiveUpSheet from '../components/modals/GiveUpSheet.js';
+import LapseSheet, { useIsLapseUntold } from '../components/modals/LapseSheet.js';
 import ResultSheet from '../components/modals/ResultSheet.js';
 import { MODE_VIEWS } from '../components/modeViews.js';
 import Page from '../components/Page.js';
@@ -18,7 +19,8 @@ const Board = ({ session }) => {
   const navigation = useNavigation();
   const [isGivingUp, setIsGivingUp] = useState(false);
   const askToGiveUp = useCallback(() => setIsGivingUp(true), []);
-  const { play, stopwatch, isRunning } = usePlay(session, isGivingUp);
+  const isLapseUntold = useIsLapseUntold(game);
+  const { play, stopwatch, isRunning } = usePlay(session, isGivingUp || isLapseUntold);
   useMoveFeedback(event);
 
   const technique = puzzle.hardestTechnique;
@@ -46,6 +48,7 @@ const Board = ({ session }) => {
       />
       {session.outcome && <ResultSheet session={session} />}
       {game.state === 'failed' && <FailureSheet boardRef={game.ref} />}
+      {isLapseUntold && <LapseSheet game={game} />}
       {isGivingUp && <GiveUpSheet boardRef={game.ref} onClose={() => setIsGivingUp(false)} />}
     </>
   );

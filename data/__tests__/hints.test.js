@@ -8,7 +8,7 @@ import {
 } from '../../engine/__tests__/support/proofs.js';
 import { bitOf, candidatesOf } from '../../engine/candidates.js';
 import { gradeBoard } from '../../engine/grading.js';
-import { findHint } from '../../engine/hints.js';
+import { findHint, struckAfter } from '../../engine/hints.js';
 import { rankOf, TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { shuffled } from '../../engine/random.js';
 import { CELLS, UNITS_OF } from '../../engine/units.js';
@@ -22,8 +22,8 @@ function afterLuckyDigits({ givens, solution }, count, random) {
     .reduce((board, cell) => withDigit(board, cell, solution[cell]), givens);
 }
 
-function expectValid(board, steps) {
-  let masks = candidatesOf(board);
+function expectValid(start, steps) {
+  let masks = start;
   for (const step of steps.slice(0, -1)) {
     expect(step).toMatchObject({ candidates: masks, placement: null });
     expect(step.eliminations).not.toEqual([]);
@@ -37,13 +37,13 @@ function expectValid(board, steps) {
   expect([`${candidates}`, isSingle(masks, placement, units[0])]).toEqual([`${masks}`, true]);
 }
 
-function expectNothingNeedless(board, steps) {
+function expectNothingNeedless(start, steps) {
   const { placement } = steps.at(-1);
   const patterns = steps.slice(0, -1);
   for (const skipped of patterns) {
     const masks = patterns
       .filter((step) => step !== skipped)
-      .reduce((before, step) => masksAfter(before, step) ?? before, candidatesOf(board));
+      .reduce((before, step) => masksAfter(before, step) ?? before, start);
     expect(isNakedSingle(masks, placement)).toBe(false);
     expect(UNITS_OF[placement.cell].some((unit) => isHiddenSingle(masks, placement, unit))).toBe(
       false,
@@ -56,15 +56,20 @@ describe.each(TECHNIQUE_IDS)('on a board that needs %s', (technique) => {
     ...campaign.filter(({ hardestTechnique }) => hardestTechnique === technique),
   );
 
-  test('hints from any correct position are valid, needed, within the grade, and finish it', () => {
+  test('hints from any true digits and strikes are valid, needed, within the grade, and finish it', () => {
     holdsFor(20, anyPuzzle, fc.nat(6), anyRandom, (puzzle, luckyCount, random) => {
       let board = afterLuckyDigits(puzzle, luckyCount, random);
+      let struck = CELLS.map((cell) =>
+        random(12) ? 0 : random(512) & ~bitOf(puzzle.solution[cell]),
+      );
       while (board.includes('0')) {
-        const { steps } = findHint(board, puzzle);
+        const { steps } = findHint(board, puzzle, struck);
+        const masks = candidatesOf(board).map((mask, cell) => mask & ~struck[cell]);
         const hardest = Math.max(...steps.map((step) => rankOf(step.technique)));
         expect(hardest).toBeLessThanOrEqual(rankOf(technique));
-        expectValid(board, steps);
-        expectNothingNeedless(board, steps);
+        expectValid(masks, steps);
+        expectNothingNeedless(masks, steps);
+        struck = struckAfter(struck, steps);
         const { cell, digit } = steps.at(-1).placement;
         board = withDigit(board, cell, digit);
       }

@@ -1,7 +1,7 @@
 // The reducer's actions on the open board: opening it, playing on it and saving what that changed.
 import { keyedBy } from '../../utils/collections.js';
 import { MODE_RULES, canOpen, isAheadOf, mistakeLimitOf, modeOf, puzzleOf } from '../modes.js';
-import { hasPremium } from '../premium/entitlement.js';
+import { hasPremium, playsAsPremium } from '../premium/entitlement.js';
 import { isBegun, newGame } from '../sudoku/game.js';
 import { SESSION_INPUTS, newSession } from '../sudoku/session.js';
 import { settleLoss, settleSolve } from './endings.js';
@@ -53,7 +53,7 @@ const playInput = (state, action) => {
   const next = SESSION_INPUTS[action.type](session, action, {
     autoRemoveNotes: saved.settings.autoRemoveNotes,
     digitFirst: saved.settings.digitFirst,
-    mistakeLimit: mistakeLimitOf(session.game.mode, hasPremium(saved.entitlement, now)),
+    mistakeLimit: mistakeLimitOf(session.game.mode, playsAsPremium(saved.entitlement, now)),
   });
   if (next === session) return state;
   return next.game === session.game ? { saved, session: next } : saveSession(saved, next, action);

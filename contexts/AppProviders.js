@@ -4,9 +4,9 @@ import { PremiumProvider } from './PremiumContext.js';
 import { ProgressProvider } from './ProgressContext.js';
 import { ThemeProvider } from './ThemeContext.js';
 
-const AppProviders = ({ vault, children }) => (
+const AppProviders = ({ vault, store = vault, children }) => (
   <ClockProvider>
-    <ProgressProvider vault={vault}>
+    <ProgressProvider store={store}>
       <PremiumProvider>
         <LocaleProvider>
           <ThemeProvider>{children}</ThemeProvider>

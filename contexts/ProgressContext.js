@@ -1,8 +1,21 @@
-import { createContext, useContext, useLayoutEffect, useMemo, useReducer, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useReducer,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { AppState } from 'react-native';
 import { NOTHING_SAVED } from '../games/progress/saved.js';
 import { ACTION_TYPES, reduce } from '../games/reducer.js';
 import { currentMoment } from '../services/clock.js';
 import { keyedBy } from '../utils/collections.js';
+
+const RETRY_MS = 10_000;
 
 const PARTS = Object.keys(NOTHING_SAVED);
 
@@ -10,7 +23,7 @@ const PARTS = Object.keys(NOTHING_SAVED);
 const PART_CONTEXTS = keyedBy(PARTS, () => createContext(null));
 const SessionContext = createContext(null);
 const ActionsContext = createContext(null);
-const StoredContext = createContext(true);
+const StoreContext = createContext(null);
 
 /** One part of the saved progress, such as `settings` or `dailies`. */
 export const useSaved = (part) => useContext(PART_CONTEXTS[part]);
@@ -21,8 +34,17 @@ export const useSession = () => useContext(SessionContext);
 /** A stable function for each of the reducer's actions. */
 export const useActions = () => useContext(ActionsContext);
 
-/** False while some progress is only in memory. */
-export const useIsStored = () => useContext(StoredContext);
+/** The ProgressStore: see services/storage/progressStore.js. */
+export const useProgressStore = () => useContext(StoreContext);
+
+/** The store's `isSaved` and `readProblem`, kept up to date. */
+export const useSaveStatus = () => {
+  const store = useProgressStore();
+  return {
+    isSaved: useSyncExternalStore(store.subscribe, store.isSaved),
+    readProblem: useSyncExternalStore(store.subscribe, store.readProblem),
+  };
+};
 
 /** While `isFrozen`, its children keep the saved games as they were, so no move renders them. */
 export const FrozenGames = ({ isFrozen, children }) => {
@@ -33,29 +55,55 @@ export const FrozenGames = ({ isFrozen, children }) => {
   return <Games value={shown}>{children}</Games>;
 };
 
-export const ProgressProvider = ({ vault, children }) => {
+/** While something is unsaved, tries again on a timer and whenever the app leaves or returns. */
+const useRetries = (store) => {
+  const isSaved = useSyncExternalStore(store.subscribe, store.isSaved);
+  useEffect(() => {
+    if (isSaved) return undefined;
+    const timer = setInterval(store.retry, RETRY_MS);
+    const subscription = AppState.addEventListener('change', store.retry);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [store, isSaved]);
+};
+
+export const ProgressProvider = ({ store, children }) => {
   const [{ saved, session }, dispatch] = useReducer(reduce, {
-    saved: vault.latest(),
+    saved: store.latest(),
     session: null,
   });
-  const [isStored, setIsStored] = useState(true);
+  const actions = useMemo(
+    () =>
+      keyedBy(
+        ACTION_TYPES,
+        (type) => (details) => dispatch({ ...details, type, moment: currentMoment() }),
+      ),
+    [],
+  );
+
+  // The last progress that the reducer and the store both had. Whichever changes tells the other.
+  const shared = useRef(saved);
 
   // A layout effect, so that the write starts before the move is even drawn.
   useLayoutEffect(() => {
-    vault.save(saved).then(setIsStored);
-  }, [vault, saved]);
+    if (saved === shared.current) return;
+    shared.current = saved;
+    store.save(saved);
+  }, [store, saved]);
 
-  const actions = useMemo(() => {
-    const bound = keyedBy(
-      ACTION_TYPES,
-      (type) => (details) => dispatch({ ...details, type, moment: currentMoment() }),
-    );
-    const resetProgress = () => {
-      vault.dropLeftovers();
-      bound.resetProgress();
-    };
-    return { ...bound, resetProgress };
-  }, [vault]);
+  useLayoutEffect(
+    () =>
+      store.subscribe(() => {
+        if (store.latest() === shared.current) return;
+        shared.current = store.latest();
+        actions.replaceSaved({ saved: store.latest() });
+      }),
+    [store, actions],
+  );
+
+  useRetries(store);
 
   const withParts = PARTS.reduce((inner, part) => {
     const Part = PART_CONTEXTS[part];
@@ -64,9 +112,9 @@ export const ProgressProvider = ({ vault, children }) => {
 
   return (
     <ActionsContext value={actions}>
-      <StoredContext value={isStored}>
+      <StoreContext value={store}>
         <SessionContext value={session}>{withParts}</SessionContext>
-      </StoredContext>
+      </StoreContext>
     </ActionsContext>
   );
 };

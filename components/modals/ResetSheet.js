@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
-import { useActions } from '../../contexts/ProgressContext.js';
+import { useActions, useProgressStore } from '../../contexts/ProgressContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
 import useAnnouncement from '../../hooks/useAnnouncement.js';
@@ -21,6 +21,8 @@ const ResetSheet = ({ onClose }) => {
   const { t } = useLocale();
   const { text, colors } = useTheme();
   const { resetProgress } = useActions();
+  const store = useProgressStore();
+  const [status, setStatus] = useState('asking');
   const [typed, setTyped] = useState('');
   const word = t('settings.resetWord');
   const prompt = t('settings.resetPrompt', { word });
@@ -28,9 +30,15 @@ const ResetSheet = ({ onClose }) => {
   const isConfirmed = words.some((each) => isSameWord(typed, each));
   const isMistyped = !words.some((each) => isStartOfWord(typed, each));
   const mismatch = isMistyped && t('settings.resetMismatch', { word });
-  useAnnouncement(mismatch);
+  const failure = status === 'failed' && t('settings.resetFailed');
+  useAnnouncement(mismatch || failure);
 
-  const reset = () => {
+  const reset = async () => {
+    setStatus('erasing');
+    if (!(await store.reset())) {
+      setStatus('failed');
+      return;
+    }
     resetProgress();
     onClose();
     navigation.popToTop();
@@ -56,12 +64,17 @@ const ResetSheet = ({ onClose }) => {
           {mismatch}
         </Label>
       )}
+      {failure && (
+        <Label testID="reset-failed" tone="wrong">
+          {failure}
+        </Label>
+      )}
       <Button
         testID="reset-confirm"
         isPrimary
         isDanger
         label={t('settings.reset')}
-        disabled={!isConfirmed}
+        disabled={!isConfirmed || status === 'erasing'}
         onPress={reset}
       />
       <Button label={t('common.cancel')} onPress={onClose} />

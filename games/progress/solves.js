@@ -11,25 +11,21 @@ export const advanceMode = (saved, solve) => ({
   ...MODE_RULES[solve.mode].afterSolve(saved, solve),
 });
 
-const TALLIES = { totals: countSolve, profile: updateProfile };
+/** Solves are numbered because their dates are out of order once a clock has been set back. */
+export const nextSerial = ({ totals }) => totals.lastSerial + 1;
 
-export const TALLIED_PARTS = Object.keys(TALLIES);
+/** Counts the solve in the totals and the profile. */
+export const tallySolve = (saved, solve, at) => ({
+  ...saved,
+  totals: { ...countSolve(saved.totals, solve), lastSerial: solve.serial },
+  profile: {
+    ...saved.profile,
+    ...updateProfile(saved.profile, solve, at),
+    lastSerial: solve.serial,
+  },
+});
 
-/** Solves are numbered in the order of play, which their dates lose when a clock is set back. */
-export const nextSerial = (saved) =>
-  Math.max(...TALLIED_PARTS.map((part) => saved[part].lastSerial)) + 1;
-
-/** Counts the solve in each tally that has not counted it yet. */
-export const tallySolve = (saved, solve, at) =>
-  TALLIED_PARTS.filter((part) => saved[part].lastSerial < solve.serial).reduce(
-    (tallied, part) => ({
-      ...tallied,
-      [part]: { ...TALLIES[part](saved[part], solve, at), lastSerial: solve.serial },
-    }),
-    saved,
-  );
-
-/** Brings the streak and the badges into step with the daily records. */
+/** Works out the streak and the badges from the daily records. */
 export const withAwards = (saved, at) => ({
   ...saved,
   streak: updateStreak(saved.streak, saved.dailies),

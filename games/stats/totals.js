@@ -1,10 +1,10 @@
 // All-time sums, kept in step with the log so that no screen has to read years of it.
 import { millisecondsInMinute } from 'date-fns/constants';
 import { TECHNIQUE_IDS } from '../../engine/ladder.js';
-import { keyedBy } from '../../utils/collections.js';
+import { keyedBy, sum } from '../../utils/collections.js';
 import { TIERS } from '../campaign/packs.js';
 import { MODES, MODE_RULES } from '../modes.js';
-import { bestTimeAfter } from './log.js';
+import { bestTimeAfter, betterTime } from './log.js';
 
 /** Where each band of the time distribution starts, in minutes. */
 export const TIME_BANDS = [0, 5, 10, 20];
@@ -21,7 +21,7 @@ export const NO_TOTALS = {
   lastSerial: 0,
 };
 
-/** `ending` is a finished game's state: solved, failed or abandoned. */
+/** `ending` is a finished game's state: failed or abandoned. */
 export const countEnding = (totals, technique, ending) => {
   const endings = totals.techniques[technique];
   return {
@@ -63,6 +63,33 @@ export const countSolve = (totals, solve) => {
     },
   };
 };
+
+/** The number of solves according to each of the three tables. */
+export const solveCounts = ({ modes, techniques, tiers }) => ({
+  modes: sum(MODES.map((mode) => modes[mode].solved)),
+  techniques: sum(TECHNIQUE_IDS.map((technique) => techniques[technique].solved)),
+  tiers: sum(TIERS.flatMap((tier) => tiers[tier])),
+});
+
+const mergeFigures = (a, b, sums) => ({
+  ...a,
+  ...keyedBy(sums, (name) => Math.max(a[name], b[name])),
+  bestTimeMs: betterTime(a.bestTimeMs, b.bestTimeMs),
+});
+
+/** The two may have counted the same games, so each sum is the larger one, not both added. */
+export const mergeTotals = (a, b) => ({
+  ...a,
+  modes: keyedBy(MODES, (mode) =>
+    mergeFigures(a.modes[mode], b.modes[mode], ['solved', 'timeMs', 'mistakes']),
+  ),
+  techniques: keyedBy(TECHNIQUE_IDS, (id) =>
+    mergeFigures(a.techniques[id], b.techniques[id], ['solved', 'failed', 'abandoned']),
+  ),
+  tiers: keyedBy(TIERS, (tier) =>
+    a.tiers[tier].map((count, band) => Math.max(count, b.tiers[tier][band])),
+  ),
+});
 
 /** From 0 to 1, for each technique that the player has met. */
 export const successRates = ({ techniques }) =>

@@ -1,9 +1,30 @@
-// How saved progress maps to keys and text.
-import * as v from 'valibot';
+// How saved progress becomes keys and text, and back. A record is the JSON `{ version, data }`.
+// A Write is `[key, text]`, or `[key, null]` to remove the key.
+import { safeParse } from 'valibot';
 import { NOTHING_SAVED } from '../../games/progress/saved.js';
-import { PARTS } from './schemas.js';
+import * as schemas from './schemas.js';
 
-export const FORMAT_VERSION = 1;
+// The Format of each part of the saved progress:
+//   upgrades  pure functions: the first takes version 1's data to version 2's, and so on
+//   schema    what the latest version may hold, for a part with one record
+//   schemaAt  the same for a part with many records, as a function of the id in the key
+//   toStored  turns a value into data, where the two differ
+export const PARTS = {
+  settings: { upgrades: [], schema: schemas.settings },
+  games: { upgrades: [], schemaAt: schemas.gameAt },
+  dailies: { upgrades: [], schemaAt: schemas.dailiesOf },
+  streak: { upgrades: [], schema: schemas.streak },
+  badges: { upgrades: [], schema: schemas.badges },
+  levels: { upgrades: [], schema: schemas.levels },
+  endless: { upgrades: [], schema: schemas.endless },
+  log: { upgrades: [], schemaAt: schemas.logOf, toStored: schemas.toRows },
+  totals: { upgrades: [], schema: schemas.totals },
+  profile: { upgrades: [], schema: schemas.profile },
+  entitlement: { upgrades: [], schema: schemas.entitlement },
+};
+
+/** The Format of a list of Writes that the next launch must make. */
+export const JOURNAL = { upgrades: [], schema: schemas.journal };
 
 export const KEY_PREFIX = 'sudoku/';
 export const JOURNAL_KEY = `${KEY_PREFIX}journal`;
@@ -11,39 +32,101 @@ export const ASIDE_PREFIX = `${KEY_PREFIX}aside/`;
 
 export const keyOf = (part, id) => (id ? `${KEY_PREFIX}${part}/${id}` : KEY_PREFIX + part);
 
-export const asideKeyOf = (key, serial) => `${ASIDE_PREFIX}${serial}/${key}`;
-
-/** The `{ part, id }` that a key holds, or null for a key that is not one of this format's. */
-export const placeOf = (key) => {
+/** `{ part, id }`, or null for a key that holds no part of the saved progress. */
+export const parseKey = (key) => {
   const [part, id] = key.slice(KEY_PREFIX.length).split('/');
   const isOurs = Object.hasOwn(PARTS, part) && keyOf(part, id) === key;
-  return isOurs && Boolean(id) === Boolean(PARTS[part].isAt) ? { part, id } : null;
+  return isOurs && Boolean(id) === Boolean(PARTS[part].schemaAt) ? { part, id } : null;
 };
 
-export const encode = ({ toStored }, value) =>
-  JSON.stringify({ version: FORMAT_VERSION, data: toStored ? toStored(value) : value });
+const versionOf = ({ upgrades }) => upgrades.length + 1;
 
-/** Undefined for text that is damaged or of another format. */
-export const decode = ({ schema, isAt }, text, id) => {
+export const toRecord = (format, value) => ({
+  version: versionOf(format),
+  data: format.toStored ? format.toStored(value) : value,
+});
+
+export const encode = (format, value) => JSON.stringify(toRecord(format, value));
+
+/**
+ * Drops the rows, dates or fields that `issues` name, and gives what is left if that is valid.
+ * It can take two rounds, as a schema compares values only once their shapes are right.
+ */
+const salvage = (schema, data, issues, defaults, rounds = 2) => {
+  const bad = new Set(issues.map(({ path }) => path?.[0].key));
+  if (bad.has(undefined) || rounds === 0) return undefined;
+  const rest = Array.isArray(data)
+    ? data.filter((_, index) => !bad.has(index))
+    : { ...defaults, ...Object.fromEntries(Object.entries(data).filter(([key]) => !bad.has(key))) };
+  const result = safeParse(schema, rest);
+  return result.success
+    ? result.output
+    : salvage(schema, rest, result.issues, defaults, rounds - 1);
+};
+
+/**
+ * Upgrades a record and checks it. Gives
+ *   outcome  `good`, `damaged`, or `newer` than this release can read
+ *   value    all of a good record, and whatever is sound of a damaged one
+ */
+export const fromRecord = (format, record, { id, defaults } = {}) => {
+  const version = record?.version;
+  if (!Number.isInteger(version) || version < 1) return { outcome: 'damaged' };
+  if (version > versionOf(format)) return { outcome: 'newer' };
   try {
-    const { version, data } = JSON.parse(text);
-    const value = v.parse(schema, data);
-    return version === FORMAT_VERSION && (!isAt || isAt(id, value)) ? value : undefined;
+    const data = format.upgrades
+      .slice(version - 1)
+      .reduce((old, upgrade) => upgrade(old), record.data);
+    const schema = format.schema ?? format.schemaAt(id);
+    const { success, output, issues } = safeParse(schema, data);
+    if (success) return { outcome: 'good', value: output };
+    return { outcome: 'damaged', value: salvage(schema, data, issues, defaults) };
   } catch {
-    return undefined;
+    // An upgrade runs before the check, so damaged data can make it throw.
+    return { outcome: 'damaged' };
   }
 };
 
-const changesToPart = (part, before, after) => {
-  if (before === after) return [];
-  if (!PARTS[part].isAt) {
-    return [[keyOf(part), after === NOTHING_SAVED[part] ? null : encode(PARTS[part], after)]];
+/** The progress that `[key, record]` pairs hold, and the keys of the `damaged` and `newer` ones. */
+export const fromRecords = (records) => {
+  const saved = { ...NOTHING_SAVED, games: {}, dailies: {}, log: {} };
+  const keys = { good: [], damaged: [], newer: [] };
+  for (const [key, record] of records) {
+    const { part, id } = parseKey(key);
+    const { outcome, value } = fromRecord(PARTS[part], record, {
+      id,
+      defaults: NOTHING_SAVED[part],
+    });
+    keys[outcome].push(key);
+    if (value && id) saved[part][id] = value;
+    else if (value) saved[part] = value;
   }
-  return Object.keys({ ...before, ...after })
-    .filter((id) => before[id] !== after[id])
-    .map((id) => [keyOf(part, id), id in after ? encode(PARTS[part], after[id]) : null]);
+  return { saved, ...keys };
 };
 
-/** The `[key, text or null]` writes that turn one saved state into the next. */
+/** The record that belongs under a key, or null where there is nothing to store. */
+export const recordAt = (saved, key) => {
+  const { part, id } = parseKey(key);
+  const value = id ? saved[part][id] : saved[part];
+  const isAbsent = id ? !Object.hasOwn(saved[part], id) : value === NOTHING_SAVED[part];
+  return isAbsent ? null : toRecord(PARTS[part], value);
+};
+
+export const writeOf = (saved, key) => {
+  const record = recordAt(saved, key);
+  return [key, record && JSON.stringify(record)];
+};
+
+/** Values never change in place, so comparing them by identity is enough. */
+export const changedKeys = (before, after) =>
+  Object.keys(PARTS).flatMap((part) => {
+    if (before[part] === after[part]) return [];
+    if (!PARTS[part].schemaAt) return [keyOf(part)];
+    return Object.keys({ ...before[part], ...after[part] })
+      .filter((id) => before[part][id] !== after[part][id])
+      .map((id) => keyOf(part, id));
+  });
+
+/** The Writes that turn one saved state into the next. */
 export const changesBetween = (before, after) =>
-  Object.keys(PARTS).flatMap((part) => changesToPart(part, before[part], after[part]));
+  changedKeys(before, after).map((key) => writeOf(after, key));

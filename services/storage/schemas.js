@@ -1,19 +1,32 @@
-// The shape of each stored record. docs/storage.md says what the fields mean.
+// What each stored record may hold: its shape, and the values that could really come from play.
+// games/progress/saved.js says what the parts mean.
 import * as v from 'valibot';
 import { TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { CELL_COUNT } from '../../engine/units.js';
 import { TIERS } from '../../games/campaign/packs.js';
-import { MODES, modeOf } from '../../games/modes.js';
+import { LAUNCH_DATE, isPlayableDate } from '../../games/daily/schedule.js';
+import { MODES, modeOf, puzzleOf } from '../../games/modes.js';
 import { SCORES } from '../../games/stats/profile.js';
-import { TIME_BANDS } from '../../games/stats/totals.js';
-import { keyedBy } from '../../utils/collections.js';
-import { DATE_PATTERN, monthOf } from '../../utils/dates.js';
+import { TIME_BANDS, solveCounts } from '../../games/stats/totals.js';
+import { keyedBy, range } from '../../utils/collections.js';
+import { DATE_PATTERN, dayOfMonth, monthOf } from '../../utils/dates.js';
 
-const between = (low, high) =>
-  v.custom((value) => Number.isInteger(value) && value >= low && value <= high);
+// Beyond any lifetime of play, and small enough that sums and products stay exact.
+const MAX_COUNT = 2 ** 30;
+const MAX_MS = 2 ** 42;
+
+const isBetween = (value, low, high) => Number.isInteger(value) && value >= low && value <= high;
+const isMask = (value) => isBetween(value, 0, 0b111111111);
+const isMonth = (text) => DATE_PATTERN.test(`${text}-01`);
+const isDate = (text) =>
+  DATE_PATTERN.test(text) &&
+  (dayOfMonth(text) <= 28 || new Date(text).getUTCDate() === dayOfMonth(text));
+
+// Unlike `v.object`, this keeps fields that it does not know, which a later release may have added.
+const fields = v.looseObject;
+const each = (keys, schema) => fields(keyedBy(keys, () => schema));
+const between = (low, high) => v.custom((value) => isBetween(value, low, high));
 const textThat = (isValid) => v.custom((value) => typeof value === 'string' && isValid(value));
-const listOf = (item, length) => v.pipe(v.array(item), v.length(length));
-const each = (keys, schema) => v.object(keyedBy(keys, () => schema));
 
 // Valibot's own `record` would take an array for an empty record.
 const tableOf = (key, value) =>
@@ -22,71 +35,168 @@ const tableOf = (key, value) =>
     v.record(key, value),
   );
 
-const count = between(0, Infinity);
+/** Checks each field against the others. A failure names its field, so that the rest can be kept. */
+const checkFields = (isPossible) =>
+  v.rawCheck(({ dataset: { typed, value }, addIssue }) => {
+    if (!typed) return;
+    for (const key in value) if (!isPossible(value, key)) addIssue({ path: [{ key }] });
+  });
+
 const flag = v.boolean();
-const mask = between(0, 0b111111111);
-const date = textThat((text) => DATE_PATTERN.test(text));
-const month = textThat((text) => DATE_PATTERN.test(`${text}-01`));
-const instant = textThat((text) => !Number.isNaN(Date.parse(text)));
+const count = between(0, MAX_COUNT);
+const duration = between(0, MAX_MS);
+const bestTime = v.nullable(duration);
+const date = textThat(isDate);
+const instant = textThat((text) => isDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text)));
 const technique = v.picklist(TECHNIQUE_IDS);
 const mode = v.picklist(MODES);
-const hasRefOfItsMode = v.check((record) => modeOf(record.ref) === record.mode);
+const ref = textThat((text) => text.length < `depth-${MAX_COUNT}`.length);
 
-const move = (kind, value) =>
-  v.object({ cell: between(0, CELL_COUNT - 1), kind, before: value, after: value });
-const moveGroups = v.array(
-  v.array(
-    v.variant('kind', [
-      move(v.picklist(['note', 'strike']), mask),
-      move(v.picklist(['digit', 'erase']), between(0, 9)),
-    ]),
-  ),
+export const settings = fields({
+  theme: v.nullable(v.string()),
+  sound: flag,
+  haptics: flag,
+  autoRemoveNotes: flag,
+  highlight: flag,
+  guide: flag,
+  digitFirst: v.optional(flag, false),
+  language: v.nullable(v.string()),
+  seenLessons: v.array(technique),
+});
+
+const masks = v.custom(
+  (list) => Array.isArray(list) && list.length === CELL_COUNT && list.every(isMask),
 );
-
-const game = v.pipe(
+const move = (kinds, value) =>
   v.object({
-    id: v.string(),
-    mode,
-    ref: v.string(),
-    cells: textThat((text) => /^\d{81}$/.test(text)),
-    notes: listOf(mask, CELL_COUNT),
-    struck: v.optional(listOf(mask, CELL_COUNT), () => Array(CELL_COUNT).fill(0)),
-    isNoting: v.optional(flag, false),
-    lastHint: v.optional(v.nullable(v.object({ key: v.string(), page: count })), null),
-    mistakes: count,
-    elapsedMs: count,
-    history: moveGroups,
-    undone: moveGroups,
-    state: v.literal('active'),
-    startedAt: instant,
-    startedOn: date,
-    playedAt: instant,
-    notesUsed: count,
-    hintsUsed: count,
-  }),
-  hasRefOfItsMode,
+    cell: between(0, CELL_COUNT - 1),
+    kind: v.picklist(kinds),
+    before: value,
+    after: value,
+  });
+const moves = v.array(
+  v.variant('kind', [
+    move(['note', 'strike'], v.custom(isMask)),
+    move(['digit', 'erase'], between(0, 9)),
+  ]),
 );
+// With a default, a damaged history costs the player only their undo.
+const moveGroups = v.optional(v.array(moves), () => []);
+
+const game = fields({
+  id: v.string(),
+  mode,
+  ref,
+  cells: textThat((text) => /^\d{81}$/.test(text)),
+  notes: masks,
+  struck: v.optional(masks, () => Array(CELL_COUNT).fill(0)),
+  isNoting: v.optional(flag, false),
+  lastHint: v.optional(v.nullable(fields({ key: v.string(), page: count })), null),
+  mistakes: count,
+  elapsedMs: duration,
+  history: moveGroups,
+  undone: moveGroups,
+  state: v.literal('active'),
+  startedAt: instant,
+  startedOn: date,
+  playedAt: instant,
+  notesUsed: count,
+  hintsUsed: count,
+});
+
+const CELLS = range(CELL_COUNT);
+
+const isUnfinishedPlayOf = ({ cells, history, undone }, puzzle) => {
+  const isOpen = (cell) => puzzle.givens[cell] === '0';
+  return (
+    CELLS.every((cell) => isOpen(cell) || cells[cell] === puzzle.givens[cell]) &&
+    [...history, ...undone].flat().every(({ cell }) => isOpen(cell)) &&
+    // Reading `solution` runs the solver, so only a full board is compared with it.
+    (cells.includes('0') || cells !== puzzle.solution)
+  );
+};
+
+// An endless ref names another board in each run. These runs meet every board of any depth.
+const RUNS = range(60).map((runsStarted) => ({ endless: { runsStarted } }));
+
+export const gameAt = (id) =>
+  v.pipe(
+    game,
+    v.check(
+      (found) =>
+        found.ref === id &&
+        found.mode === modeOf(id) &&
+        RUNS.some((run) => isUnfinishedPlayOf(found, puzzleOf(id, run))),
+    ),
+  );
 
 const dailyRecords = tableOf(
   date,
-  v.object({
+  fields({
     puzzleId: v.string(),
     status: v.literal('completed'),
     completedOn: date,
-    timeMs: count,
+    timeMs: duration,
     countsForStreak: flag,
     mistakes: v.optional(count),
     hintsUsed: v.optional(count),
   }),
 );
 
+export const dailiesOf = (month) =>
+  v.pipe(
+    dailyRecords,
+    v.check(() => isMonth(month)),
+    checkFields((records, day) => {
+      const { completedOn, countsForStreak } = records[day];
+      return (
+        monthOf(day) === month &&
+        isPlayableDate(day, completedOn) &&
+        countsForStreak === (completedOn === day)
+      );
+    }),
+  );
+
+export const streak = fields({ current: count, best: count, lastStreakDate: v.nullable(date) });
+
+export const badges = v.pipe(
+  v.array(
+    fields({
+      month: textThat((month) => isMonth(month) && month >= monthOf(LAUNCH_DATE)),
+      earnedAt: instant,
+    }),
+  ),
+  v.checkItems(
+    (badge, index, all) => all.findIndex(({ month }) => month === badge.month) === index,
+  ),
+);
+
+export const levels = tableOf(
+  textThat((text) => modeOf(text) === 'campaign'),
+  fields({ solved: flag, bestTimeMs: bestTime, attempts: count }),
+);
+
+export const endless = v.pipe(
+  fields({
+    currentDepth: between(1, MAX_COUNT),
+    bestDepth: count,
+    runActive: flag,
+    runsStarted: count,
+  }),
+  v.forward(
+    v.check(({ currentDepth, bestDepth }) => currentDepth <= Math.max(1, bestDepth)),
+    ['currentDepth'],
+  ),
+);
+
+// A Solve is stored as a row of these columns, which takes half the room of an object.
 const SOLVE = {
-  serial: between(1, Infinity),
+  serial: between(1, MAX_COUNT),
   id: v.string(),
   mode,
-  ref: v.string(),
+  ref,
   date,
-  timeMs: count,
+  timeMs: duration,
   mistakes: count,
   notesUsed: count,
   hintsUsed: count,
@@ -94,99 +204,64 @@ const SOLVE = {
   rating: between(1, 100),
   emptyCells: between(1, CELL_COUNT),
 };
-const SOLVE_COLUMNS = Object.keys(SOLVE);
+const COLUMNS = Object.keys(SOLVE);
+
+export const toRows = (solves) => solves.map((solve) => COLUMNS.map((name) => solve[name]));
 
 const solveRows = v.array(
   v.pipe(
     v.tuple(Object.values(SOLVE)),
-    v.transform((row) => Object.fromEntries(SOLVE_COLUMNS.map((name, at) => [name, row[at]]))),
-    hasRefOfItsMode,
+    v.transform((row) => Object.fromEntries(COLUMNS.map((name, at) => [name, row[at]]))),
   ),
 );
 
-/**
- * One entry for each part of the saved progress. A part with `isAt` is split over many keys, and
- * that checks a record against the id in its key. `toStored` is the inverse of a schema's transform.
- */
-export const PARTS = {
-  settings: {
-    schema: v.object({
-      theme: v.nullable(v.string()),
-      sound: flag,
-      haptics: flag,
-      autoRemoveNotes: flag,
-      highlight: flag,
-      guide: flag,
-      digitFirst: v.optional(flag, false),
-      language: v.nullable(v.string()),
-      seenLessons: v.array(technique),
-    }),
-  },
-  games: { schema: game, isAt: (id, { ref }) => ref === id },
-  dailies: {
-    schema: dailyRecords,
-    isAt: (id, records) =>
-      v.is(month, id) && Object.keys(records).every((at) => monthOf(at) === id),
-  },
-  streak: { schema: v.object({ current: count, best: count, lastStreakDate: v.nullable(date) }) },
-  badges: { schema: v.array(v.object({ month, earnedAt: instant })) },
-  levels: {
-    schema: tableOf(
-      textThat((ref) => modeOf(ref) === 'campaign'),
-      v.object({ solved: flag, bestTimeMs: v.nullable(count), attempts: count }),
+export const logOf = (month) =>
+  v.pipe(
+    solveRows,
+    v.check(() => isMonth(month)),
+    v.checkItems(
+      (solve) =>
+        monthOf(solve.date) <= month &&
+        solve.mode === modeOf(solve.ref) &&
+        (solve.mode !== 'daily' || (isDate(solve.ref) && isPlayableDate(solve.ref, solve.date))),
     ),
-  },
-  endless: {
-    schema: v.object({
-      currentDepth: between(1, Infinity),
-      bestDepth: count,
-      runActive: flag,
-      runsStarted: count,
-    }),
-  },
-  log: {
-    schema: solveRows,
-    isAt: (id) => v.is(month, id),
-    // As rows, ten years of solves take half the room.
-    toStored: (solves) => solves.map((solve) => SOLVE_COLUMNS.map((name) => solve[name])),
-  },
-  totals: {
-    schema: v.object({
-      modes: each(
-        MODES,
-        v.object({ solved: count, timeMs: count, bestTimeMs: v.nullable(count), mistakes: count }),
-      ),
-      techniques: each(
-        TECHNIQUE_IDS,
-        v.object({
-          solved: count,
-          failed: count,
-          abandoned: count,
-          bestTimeMs: v.optional(v.nullable(count), null),
-        }),
-      ),
-      tiers: each(TIERS, listOf(count, TIME_BANDS.length)),
-      lastSerial: count,
-    }),
-  },
-  profile: {
-    schema: v.object({
-      ...each(SCORES, between(0, 100)).entries,
-      updatedAt: v.nullable(instant),
-      lastSerial: count,
-    }),
-  },
-  entitlement: {
-    schema: v.object({
-      premium: flag,
-      productId: v.nullable(v.string()),
-      expiresAt: v.nullable(instant),
-      lifetime: flag,
-      lastVerifiedAt: v.nullable(instant),
-      standing: v.optional(v.picklist(['held', 'ended', 'lapsed']), 'held'),
-    }),
-  },
-};
+  );
 
-/** Writes that belong together: a key, and its new text or null to remove it. */
-export const JOURNAL = { schema: v.array(v.tuple([v.string(), v.nullable(v.string())])) };
+export const totals = v.pipe(
+  fields({
+    modes: each(
+      MODES,
+      fields({ solved: count, timeMs: duration, bestTimeMs: bestTime, mistakes: count }),
+    ),
+    techniques: each(
+      TECHNIQUE_IDS,
+      fields({
+        solved: count,
+        failed: count,
+        abandoned: count,
+        bestTimeMs: v.optional(bestTime, null),
+      }),
+    ),
+    tiers: each(TIERS, v.pipe(v.array(count), v.length(TIME_BANDS.length))),
+    lastSerial: count,
+  }),
+  // Each solve has its own serial, so no table can count more solves than that.
+  checkFields((found, table) => (solveCounts(found)[table] ?? 0) <= found.lastSerial),
+);
+
+export const profile = fields({
+  ...keyedBy(SCORES, () => between(0, 100)),
+  updatedAt: v.nullable(instant),
+  lastSerial: count,
+});
+
+export const entitlement = fields({
+  premium: flag,
+  productId: v.nullable(v.string()),
+  expiresAt: v.nullable(instant),
+  lifetime: flag,
+  lastVerifiedAt: v.nullable(instant),
+  standing: v.optional(v.picklist(['held', 'ended', 'lapsed']), 'held'),
+});
+
+export const journal = v.array(v.tuple([v.string(), v.nullable(v.string())]));

@@ -1,10 +1,19 @@
+import { sum } from '../../../../utils/collections.js';
+
+const sizeOf = ([key, text]) => (text === null ? 0 : key.length + text.length);
+
 /**
  * AsyncStorage in memory. `writes` lists each `[key, text or null]` that landed. A test makes calls
- * fail by setting `failsWrite` or `failsRead` to a function of the key.
+ * fail by setting `failsWrite` or `failsRead` to a function of the key, or by setting `capacity`,
+ * in characters.
  */
 export const memoryDisk = (entries = []) => {
   const write = async (key, text) => {
     if (disk.failsWrite(key)) throw new Error('The write failed.');
+    const growth = sizeOf([key, text]) - sizeOf([key, disk.texts.get(key) ?? null]);
+    if (growth > 0 && disk.capacity < Infinity && disk.size() + growth > disk.capacity) {
+      throw new Error('The disk is full.');
+    }
     disk.writes.push([key, text]);
     if (text === null) disk.texts.delete(key);
     else disk.texts.set(key, text);
@@ -17,11 +26,14 @@ export const memoryDisk = (entries = []) => {
   const disk = {
     texts: new Map(entries),
     writes: [],
+    capacity: Infinity,
+    size: () => sum([...disk.texts].map(sizeOf)),
     failsWrite: () => false,
     failsRead: () => false,
     getItem: read,
     setItem: write,
     removeItem: (key) => write(key, null),
+    multiRemove: (keys) => Promise.all(keys.map((key) => write(key, null))),
     getAllKeys: () => read('*').then(() => [...disk.texts.keys()]),
     multiGet: (keys) => Promise.all(keys.map(async (key) => [key, await read(key)])),
   };

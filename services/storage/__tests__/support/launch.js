@@ -1,7 +1,7 @@
 import { Player } from '../../../../games/__tests__/support/player.js';
 import { NOTHING_SAVED } from '../../../../games/progress/saved.js';
 import { changesBetween } from '../../format.js';
-import { openVault } from '../../vault.js';
+import { openProgressStore } from '../../progressStore.js';
 import { memoryDisk } from './disk.js';
 
 /** The keys and texts that hold this progress. */
@@ -9,13 +9,18 @@ export const entriesOf = (saved) => changesBetween(NOTHING_SAVED, saved);
 
 export const diskWith = (saved) => memoryDisk(entriesOf(saved));
 
-/** Starts the app on this disk. As in the app, the progress that was read is saved at once. */
+/** Starts the app on this disk. As in the app, the player follows progress that the store replaces. */
 export const launch = async (disk, at = '2027-01-06T12:00Z') => {
-  const vault = await openVault(disk, new Player({ at }));
-  const player = new Player({ saved: vault.latest(), at });
-  const save = () => vault.save(player.saved);
-  await save();
-  return { player, vault, save };
+  const player = new Player({ at });
+  const store = await openProgressStore(disk, () => player);
+  let shared;
+  const follow = () => {
+    if (store.latest() !== shared)
+      player.does('replaceSaved', { saved: (shared = store.latest()) });
+  };
+  follow();
+  store.subscribe(follow);
+  return { player, store, save: () => store.save((shared = player.saved)) };
 };
 
 /** Starts it again on what reached the disk, with nothing failing. */

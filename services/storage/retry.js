@@ -1,7 +1,0 @@
-export const withOneRetry = async (attempt) => {
-  try {
-    return await attempt();
-  } catch {
-    return attempt();
-  }
-};

@@ -3,9 +3,9 @@ import { themedStyles } from '../../hooks/themedStyles.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
 
-const SIZE = 36;
-const RING_SIZE = 42;
-const SIZE_IN_RING = 32;
+const SIZE = 34;
+const RING_SIZE = 40;
+const SIZE_IN_RING = 30;
 
 const TONES = {
   completed: 'onFill',

@@ -10,7 +10,8 @@ import { leftToRight } from '../../utils/text.js';
 import Label from '../Label.js';
 import Row from '../Row.js';
 
-const signed = (change) => leftToRight(`${change < 0 ? '−' : '+'}${Math.abs(change)}`);
+const signed = (change) =>
+  leftToRight(`${['−', '±', '+'][Math.sign(change) + 1]}${Math.abs(change)}`);
 
 /** Only a gain stands out: careful notes lower Memory, and that is no fault. */
 const ProfileChanges = ({ changes }) => {

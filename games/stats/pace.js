@@ -61,4 +61,4 @@ export const estimateOf = (saved, ref, puzzle) => {
 
 /** The whole minutes by which a solve beat its estimate: below 0 if it took longer. */
 export const minutesSaved = (estimate, timeMs) =>
-  estimate.minutes - Math.round(timeMs / millisecondsInMinute);
+  Math.trunc(estimate.minutes - timeMs / millisecondsInMinute);

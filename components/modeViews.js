@@ -6,8 +6,10 @@ import { monthOf, yearOf } from '../utils/dates.js';
 
 const WARNING_MINUTES = 15;
 
-const dateTitle = (date, { fullDate, dayAndMonth }, today) =>
-  yearOf(date) === yearOf(today) ? fullDate(date) : dayAndMonth(date, { withYear: true });
+const dateTitle = (date, { fullDate, dayAndMonth }, { today, isBrief }) => {
+  const withYear = yearOf(date) !== yearOf(today);
+  return withYear || isBrief ? dayAndMonth(date, { withYear }) : fullDate(date);
+};
 
 const levelTitle = (ref, { t }) =>
   t(isBoss(ref) ? 'board.boss' : 'board.level', parseLevelRef(ref));
@@ -20,13 +22,13 @@ const midnightWarning = (game, { t, duration }, { today, minutesLeft }) => {
 
 /**
  * All that the screens show differently for each mode:
- *   title(ref, locale, today)     the Board's title
+ *   title(ref, locale, options)   the Board's title, given `today` and whether it `isBrief`
  *   warning(game, locale, clock)  a line under that title while the board is unsolved, if any
- *   opensLesson                   whether a new technique's lesson opens over the board, or is offered
+ *   opensLesson                   whether a new technique's lesson opens by itself, or is offered
  *   bestKind(session, locale)     names the boards among which a time is the best
  *   canShare                      whether the result can be shared
  *   nextLabel                     the words for going on to the next board
- *   exit(ref)                     where a solve leads when there is no next board, and the words for it
+ *   exit(ref)                     where a solve leads if there is no next board, and its words
  */
 export const MODE_VIEWS = {
   daily: {

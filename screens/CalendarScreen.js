@@ -14,7 +14,7 @@ import { currentStreak } from '../games/daily/streak.js';
 import { monthOf } from '../utils/dates.js';
 
 const CalendarScreen = ({ navigation, route }) => {
-  const { t, monthAndYear } = useLocale();
+  const { t } = useLocale();
   const today = useToday();
   const dailies = useSaved('dailies');
   const badges = useSaved('badges');
@@ -34,7 +34,7 @@ const CalendarScreen = ({ navigation, route }) => {
     {
       testID: 'calendar-count',
       value: `${completed} / ${total}`,
-      label: month === monthOf(today) ? t('calendar.thisMonth') : monthAndYear(month),
+      label: t(month === monthOf(today) ? 'calendar.thisMonth' : 'stats.solved'),
     },
   ];
 

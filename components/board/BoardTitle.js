@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { useClock, useToday } from '../../contexts/ClockContext.js';
+import { useClock } from '../../contexts/ClockContext.js';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useSaved, useSession } from '../../contexts/ProgressContext.js';
+import { useTheme } from '../../contexts/ThemeContext.js';
 import { MODE_RULES } from '../../games/modes.js';
 import useAnnouncement from '../../hooks/useAnnouncement.js';
 import useSafeWindow from '../../hooks/useSafeWindow.js';
@@ -12,56 +13,39 @@ import TitleBar from '../TitleBar.js';
 
 const NARROW_WIDTH = 360;
 
-/** One line at most, since the Board is fitted to the window. */
-const Note = memo(function Note({ mode, boardRef, startedOn, isActive, isReplay }) {
+// Below this a long title may take two lines, and the Board has no room for a note under those.
+const ONE_LINE_WIDTH = 390;
+
+const Title = memo(function Title({ startedOn, isReplay, ...board }) {
+  const { mode, boardRef, isActive, isPaused, setPaused } = board;
   const locale = useLocale();
   const clock = useClock();
+  const { isLargeText } = useTheme();
+  const { width } = useSafeWindow();
+
+  const view = MODE_VIEWS[mode];
   const warning =
-    isActive &&
-    !isReplay &&
-    MODE_VIEWS[mode].warning?.({ ref: boardRef, startedOn }, locale, clock);
+    isActive && !isReplay && view.warning?.({ ref: boardRef, startedOn }, locale, clock);
+  const note = isReplay ? locale.t('board.replay') : warning;
+  const isBrief = Boolean(note) && width < ONE_LINE_WIDTH;
   useAnnouncement(warning);
-
-  if (!warning && !isReplay) return null;
-  return (
-    <Label
-      testID={warning ? 'board-warning' : 'board-replaying'}
-      variant="small"
-      tone={warning ? 'wrong' : 'muted'}
-      isCentered
-    >
-      {warning || locale.t('board.replay')}
-    </Label>
-  );
-});
-
-/** Reads the session, which every tap changes, and passes on only what a tap leaves alone. */
-const SessionNote = () => {
-  const { game, outcome } = useSession();
-  const dailies = useSaved('dailies');
-  const isActive = game.state === 'active';
-  const isCompleted = Boolean(MODE_RULES[game.mode].finalRecord({ dailies }, game.ref));
-
-  return (
-    <Note
-      mode={game.mode}
-      boardRef={game.ref}
-      startedOn={game.startedOn}
-      isActive={isActive}
-      isReplay={isActive ? isCompleted : outcome?.verdict === 'replay'}
-    />
-  );
-};
-
-const BoardTitle = ({ mode, boardRef, isActive, isPaused, setPaused }) => {
-  const locale = useLocale();
-  const today = useToday();
 
   return (
     <TitleBar
-      title={MODE_VIEWS[mode].title(boardRef, locale, today)}
-      variant={useSafeWindow().width < NARROW_WIDTH ? 'strong' : 'title'}
-      note={<SessionNote />}
+      title={view.title(boardRef, locale, { today: clock.today, isBrief })}
+      variant={width < NARROW_WIDTH ? 'strong' : 'title'}
+      note={
+        note && (
+          <Label
+            testID={isReplay ? 'board-replaying' : 'board-warning'}
+            variant="small"
+            tone={isReplay ? 'muted' : 'wrong'}
+            isCentered={!isLargeText}
+          >
+            {note}
+          </Label>
+        )
+      }
       action={
         isActive ? (
           <IconButton
@@ -74,6 +58,15 @@ const BoardTitle = ({ mode, boardRef, isActive, isPaused, setPaused }) => {
       }
     />
   );
+});
+
+/** Reads the session, which every tap changes, and passes on only what a tap leaves alone. */
+const BoardTitle = (props) => {
+  const { game, outcome } = useSession();
+  const dailies = useSaved('dailies');
+  const isCompleted = Boolean(MODE_RULES[game.mode].finalRecord({ dailies }, game.ref));
+  const isReplay = game.state === 'active' ? isCompleted : outcome?.verdict === 'replay';
+  return <Title {...props} startedOn={game.startedOn} isReplay={isReplay} />;
 };
 
-export default memo(BoardTitle);
+export default BoardTitle;

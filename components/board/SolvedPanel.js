@@ -27,7 +27,7 @@ const SolvedPanel = ({ game }) => {
   const session = useSession();
   const openBoard = useOpenBoard();
   const [isResultShown, setIsResultShown] = useState(false);
-  // Until the result sheet is up, a second tap on the last digit must land on nothing.
+  // The result sheet is about to come up by itself, and must not be opened twice or skipped.
   const hasButtons = useDelay(FLOURISH_MS) || !session.outcome;
 
   return (

@@ -25,6 +25,7 @@ const MonthCard = ({ month, onShow }) => {
         <IconButton
           testID="month-prev"
           isBare
+          repeats
           icon="chevron-left"
           label={t('calendar.previousMonth')}
           disabled={month <= monthOf(LAUNCH_DATE)}
@@ -36,6 +37,7 @@ const MonthCard = ({ month, onShow }) => {
         <IconButton
           testID="month-next"
           isBare
+          repeats
           icon="chevron-right"
           label={t('calendar.nextMonth')}
           disabled={month >= monthOf(today)}

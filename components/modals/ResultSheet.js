@@ -48,15 +48,20 @@ export const Result = ({ session, isFresh, onClose }) => {
   const { t } = useLocale();
   const { puzzle, outcome } = session;
   const steps = useMemo(() => neededSteps(puzzle), [puzzle]);
-  const [view, setView] = useState({ isFresh });
-  const { step } = view;
+  const [step, setStep] = useState(null);
+  const [hasShownStep, setHasShownStep] = useState(false);
+  const stepName = step && t(`techniques.${step.technique}`);
+  useAnnouncement(stepName);
 
   if (step) {
-    const goBack = () => setView({});
+    const goBack = () => {
+      setStep(null);
+      setHasShownStep(true);
+    };
     return (
       <Sheet
         testID="result-sheet"
-        title={t(`techniques.${step.technique}`)}
+        title={stepName}
         onClose={goBack}
         footer={<StepButtons technique={step.technique} onBack={goBack} />}
       >
@@ -72,10 +77,10 @@ export const Result = ({ session, isFresh, onClose }) => {
       onClose={onClose}
       footer={<ResultButtons session={session} />}
     >
-      <Headline session={session} isFresh={view.isFresh} />
-      <Awards session={session} />
       <Verdict session={session} />
-      <StepList steps={steps} onShow={(shown) => setView({ step: shown })} />
+      <Headline session={session} isFresh={isFresh && !hasShownStep} />
+      <Awards session={session} />
+      <StepList steps={steps} onShow={setStep} />
       <Footnotes session={session} />
     </Sheet>
   );

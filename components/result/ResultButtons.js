@@ -53,7 +53,7 @@ const ResultButtons = ({ session }) => {
   return (
     <View style={styles.all}>
       {notice && (
-        <Label testID="share-status" selectable variant="small" isCentered>
+        <Label testID="share-status" selectable variant="value" tone="accent" isCentered>
           {notice}
         </Label>
       )}

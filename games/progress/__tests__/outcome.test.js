@@ -40,7 +40,7 @@ describe('a best time', () => {
 
   test('is neither won nor held by a hinted solve', () => {
     const player = new Player().solves(MONDAY, 300_000);
-    player.opens(NEXT_MONDAY).does('openHint').does('closeHint').finishes(50_000);
+    player.opens(NEXT_MONDAY).does('openHint').does('dismiss').finishes(50_000);
     expect(player.session.outcome).toMatchObject({ hintsUsed: 1, isBestTime: false });
 
     for (const saved of [player.saved, withBareRecords(player.saved)]) {

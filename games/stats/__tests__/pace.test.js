@@ -40,7 +40,7 @@ test('it follows a player who has got faster', () => {
 test('hinted solves say nothing of the pace', () => {
   const player = playerOf([2, 2, 2]);
   for (const date of datesEndingOn('2026-12-30', 4)) {
-    player.opens(date).does('openHint').does('closeHint').finishes(20_000);
+    player.opens(date).does('openHint').does('dismiss').finishes(20_000);
   }
   expect(estimate(player.saved)).toEqual(atPace(2));
 });

@@ -19,17 +19,87 @@ test('a whole daily played by touch earns a streak that outlives a reload', asyn
 });
 
 for (const [day, date] of Object.entries({ Saturday: '2027-01-02', Sunday: '2027-01-03' })) {
-  test(`hints alone finish a ${day}`, async ({ app }) => {
+  test(`hints alone finish a ${day}, and repeat no step`, async ({ app }) => {
     await app.launch({ player: taughtPlayer(), at: `${date}T12:00Z` });
     await app.tap('home-daily');
+    await app.element('cell-0').waitFor();
+    const explanations = [];
     while ((await app.board()).includes('0')) {
-      await app.tap('tool-hint', 'hint-next');
-      while (await app.element('hint-next').count()) await app.tap('hint-next');
+      await app.element('tool-hint').press('Enter');
+      do {
+        await app.element('hint-next').press('Enter');
+        explanations.push(await app.element('hint-text').textContent());
+        await app.element('hint-next').press('Enter');
+      } while (await app.element('hint-next').count());
     }
+    expect(explanations).toEqual([...new Set(explanations)]);
     expect(await app.board()).toBe(dailyPuzzle(date).solution);
     await expect(app.element('result-streak')).toHaveText('1');
   });
 }
+
+test('a hint too long for a small phone shows that there is more, until its end is read', async ({
+  app,
+  page,
+}) => {
+  const at = '2027-01-03T12:00Z';
+  const player = taughtPlayer({ language: 'de' }).at(at).opens();
+  while (player.playsSingles().does('openHint').session.hint.steps[0].technique !== 'xyChain') {
+    player.does('advanceHint').does('keepHint');
+  }
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch({ player, at });
+  await app.tap('home-daily', 'tool-hint');
+  await expect(app.element('hint-more')).toHaveCount(0);
+  await app.tap('hint-next', 'hint-more');
+  await expect(app.element('hint-more')).toHaveCount(0);
+  const bottomOf = (id) => app.element(id).evaluate((view) => view.getBoundingClientRect().bottom);
+  expect(await bottomOf('hint-text')).toBeLessThanOrEqual((await bottomOf('hint-words')) + 1);
+});
+
+test.describe('thumbs', () => {
+  const answer = puzzle.solution[CELL];
+  let touch;
+
+  test.beforeEach(async ({ app, page, context }) => {
+    await app.launch({ player: taughtPlayer() });
+    await app.tap('home-daily', 'cell-80');
+    const session = await context.newCDPSession(page);
+    const pointOn = async (testID) => {
+      const { x, y } = await app.element(testID).boundingBox();
+      return { id: testID.startsWith('key') ? 1 : 0, x: x + 20, y: y + 20 };
+    };
+    touch = async (type, ...testIDs) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: await Promise.all(testIDs.map(pointOn)),
+      });
+  });
+
+  const thumbs = [`cell-${CELL}`, `key-${answer}`];
+  for (const lifted of [thumbs, thumbs.toReversed()]) {
+    test(`on a cell and a key at once place the digit, leaving ${lifted[0]} first`, async ({
+      app,
+      page,
+    }) => {
+      await page.clock.pauseAt('2027-01-06T12:05Z');
+      await touch('touchStart', thumbs[0]);
+      await touch('touchStart', ...thumbs);
+      for (const testID of lifted) await touch('touchEnd', testID);
+      await expect.poll(async () => (await app.board())[CELL]).toBe(answer);
+    });
+  }
+
+  test('that hold a key write a note, and leave the mode as it was', async ({ app }) => {
+    await app.tap(`cell-${CELL}`);
+    await touch('touchStart', `key-${answer}`);
+    await expect(app.element(`cell-${CELL}`)).toHaveAccessibleName(/notes/);
+    await touch('touchEnd');
+    await expect(app.element(`cell-${CELL}`)).toHaveAccessibleName(new RegExp(`notes: ${answer}$`));
+    await app.tap(`key-${answer}`);
+    expect((await app.board())[CELL]).toBe(answer);
+  });
+});
 
 test('ten instant taps with no pause between them all register', async ({ app, page }) => {
   await app.launch({ player: taughtPlayer() });
@@ -53,7 +123,8 @@ test('a keyboard can select, enter, erase, note, undo and redo', async ({ app, p
   for (const [keys, text] of [
     [['ArrowUp', answer], answer],
     [['Backspace'], ''],
-    [['N', '2', '7'], '27'],
+    [['Shift+Digit2'], '2'],
+    [['N', '7'], '27'],
     [['Control+z'], '2'],
     [['Control+Shift+z'], '27'],
   ]) {
@@ -61,6 +132,25 @@ test('a keyboard can select, enter, erase, note, undo and redo', async ({ app, p
     await expect(cell).toHaveText(text);
   }
   await expect(cell).toBeFocused();
+});
+
+test('digits and shortcuts work on French, Russian and Persian keyboards', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ player: taughtPlayer() });
+  await app.tap('home-daily', `cell-${CELL}`);
+  for (const [key, spoken] of [
+    [{ key: '2', code: 'Digit2', shiftKey: true }, /notes: 2$/],
+    [{ key: '_', code: 'Digit8' }, /, 8$/],
+    [{ key: 'z', code: 'KeyW', ctrlKey: true }, /notes: 2$/],
+    [{ key: 'т', code: 'KeyN' }, /notes: 2$/],
+    [{ key: '۷', code: 'Digit7' }, /notes: 2, 7$/],
+    [{ key: 'я', code: 'KeyZ', ctrlKey: true }, /notes: 2$/],
+  ]) {
+    await page.dispatchEvent('body', 'keydown', key);
+    await expect(app.element(`cell-${CELL}`)).toHaveAccessibleName(spoken);
+  }
 });
 
 test('a keyboard can press a button, a switch and a radio', async ({ app }) => {
@@ -76,10 +166,12 @@ test('a key dims while it is held, and a disabled tool does not answer', async (
   await app.launch({ player: taughtPlayer() });
   await app.tap('home-daily', `cell-${CELL}`);
   await app.element('key-1').hover();
+  await page.clock.pauseAt('2027-01-06T12:05Z');
   await page.mouse.down();
   await expect(app.element('key-1')).toHaveCSS('opacity', '0.6');
   await page.mouse.up();
   await expect(app.element('key-1')).toHaveCSS('opacity', '1');
+  await page.clock.resume();
 
   await app.tap('tool-pause');
   await expect(app.element('tool-undo')).toBeDisabled();

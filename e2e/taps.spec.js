@@ -1,0 +1,150 @@
+// Double-taps every control of every screen. The page's clock stands still except where a test
+// moves it, so the gap between two taps is exact however busy the machine is.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect } from '@playwright/test';
+import { levelPuzzle } from '../games/campaign/packs.js';
+import { dailyPuzzle } from '../games/daily/schedule.js';
+import { LOOK_MS, test } from './support/app.js';
+import { TOUR_TIME, tourist } from './support/tour.js';
+
+const CONTROLS = 'button, [role=button], [role=radio], [role=switch], [role=tab], [role=link]';
+const MEANT_TO_REPEAT = /^(cell-|key-|tool-undo|tool-redo|month-)/;
+
+const entering = ({ givens, solution }, offBy) => {
+  const cell = givens.indexOf('0');
+  return [`cell-${cell}`, `key-${((solution[cell] - 1 + offBy) % 9) + 1}`];
+};
+const FINISH = ['home-daily', ...entering(dailyPuzzle('2027-01-06'), 0)];
+const FAIL = ['home-continue', ...entering(levelPuzzle('p1-l2'), 1)];
+
+const WAYS = {
+  Home: [],
+  Board: ['home-daily'],
+  'the paused Board': ['home-daily', 'tool-pause'],
+  'a nudge': ['home-continue', 'tool-hint'],
+  'a hint': ['home-continue', 'tool-hint', 'hint-next'],
+  'a wrong digit’s hint': ['home-daily', ...entering(dailyPuzzle('2027-01-06'), 1), 'tool-hint'],
+  'the result sheet': FINISH,
+  'the solved Board': [...FINISH, 'sheet-close'],
+  'the failure sheet': FAIL,
+  Calendar: ['home-calendar'],
+  Campaign: ['home-campaign'],
+  Endless: ['home-endless', 'endless-play', 'back'],
+  'the Give up sheet': ['home-endless', 'endless-play', 'tool-giveUp'],
+  Lesson: ['home-daily', 'board-technique', 'lesson-next'],
+  Stats: ['home-stats'],
+  Premium: ['home-stats', 'stats-upgrade'],
+  Settings: ['home-settings'],
+  'the language sheet': ['home-settings', 'settings-language'],
+  'the Reset sheet': ['home-settings', 'settings-reset'],
+};
+
+const stoppedApp = async (app, page) => {
+  await page.clock.install({ time: Date.parse(TOUR_TIME) - 60_000 });
+  await app.launch({ player: tourist({ sound: false }), at: Date.parse(TOUR_TIME) - 60_000 });
+  await page.clock.pauseAt(TOUR_TIME);
+  const saved = await page.evaluate(() => ({ ...localStorage }));
+  await page.addInitScript((entries) => {
+    localStorage.clear();
+    Object.assign(localStorage, entries);
+  }, saved);
+
+  /** All that a player can see or has saved. The time played is not a tap's doing. */
+  const state = () =>
+    page.evaluate(() =>
+      [
+        location.href,
+        document.body.innerText.replace(/\d\d:\d\d/g, ''),
+        [...document.querySelectorAll('[aria-pressed=true], [aria-checked=true]')].map(
+          ({ dataset }) => dataset.testid,
+        ),
+        JSON.stringify({ ...localStorage }),
+      ].join('\n'),
+    );
+
+  const settledState = async (before) => {
+    await sleep(60);
+    const now = await state();
+    return now === before ? now : settledState(now);
+  };
+
+  const waitFor = async (locator) => {
+    await expect(async () => {
+      await page.clock.runFor(LOOK_MS);
+      expect(await locator.count()).toBeGreaterThan(0);
+    }).toPass({ intervals: [20] });
+  };
+
+  /** Starts afresh, and presses each control as a keyboard would. */
+  const goTo = async (way) => {
+    await page.goto('about:blank');
+    await page.goto(app.url);
+    await waitFor(app.element('home-daily'));
+    for (const testID of way) {
+      await waitFor(app.element(testID));
+      await app.element(testID).dispatchEvent('click');
+    }
+    await settledState();
+    await page.clock.runFor(2 * LOOK_MS);
+    await settledState();
+  };
+
+  const expectDoubleTapAsOne = async (control, gapMs, name) => {
+    await control.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+    const { x, y, width, height } = await control.boundingBox();
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    await settledState();
+    await page.clock.runFor(gapMs);
+    const afterOne = await settledState();
+    await page.touchscreen.tap(x + width / 2 + 3, y + height / 2 - 3);
+    expect(await settledState(afterOne), name).toBe(afterOne);
+  };
+
+  return { goTo, expectDoubleTapAsOne };
+};
+
+test.use({ serviceWorkers: 'block' });
+
+for (const [width, height, gapMs] of [
+  [390, 844, 300],
+  [320, 568, 80],
+]) {
+  test.describe(`at ${width}×${height}, two taps ${gapMs} ms apart are one`, () => {
+    test.use({ viewport: { width, height } });
+
+    for (const [screen, way] of Object.entries(WAYS)) {
+      test(`on every control of ${screen}`, async ({ app, page }) => {
+        const { goTo, expectDoubleTapAsOne } = await stoppedApp(app, page);
+        await goTo(way);
+        const sheet = page.getByRole('dialog');
+        const controls = ((await sheet.count()) ? sheet : page)
+          .locator(CONTROLS)
+          .filter({ visible: true })
+          .and(page.locator(':not([aria-disabled=true])'));
+        const names = await controls.evaluateAll((elements) =>
+          elements.map(({ dataset, textContent }) => dataset.testid ?? textContent),
+        );
+        expect(names.length).toBeGreaterThan(0);
+
+        for (const [index, name] of names.entries()) {
+          if (MEANT_TO_REPEAT.test(name)) continue;
+          await expectDoubleTapAsOne(controls.nth(index), gapMs, name);
+          await goTo(way);
+        }
+      });
+    }
+
+    for (const [ending, way, sheet] of [
+      ['finishes a board', FINISH, 'result-sheet'],
+      ['fails a level', FAIL, 'failure-sheet'],
+    ]) {
+      test(`on the key that ${ending}`, async ({ app, page }) => {
+        const { goTo, expectDoubleTapAsOne } = await stoppedApp(app, page);
+        await goTo(way.slice(0, -1));
+        await expectDoubleTapAsOne(app.element(way.at(-1)), gapMs, ending);
+        await page.clock.resume();
+        await expect(app.element(sheet)).toBeVisible();
+      });
+    }
+  });
+}

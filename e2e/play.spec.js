@@ -180,7 +180,7 @@ test('a key dims while it is held, and a disabled tool does not answer', async (
   await expect(app.element(`cell-${CELL}`)).toHaveText('1');
 });
 
-test('a move is heard, with the network cut as soon as Home shows', async ({
+test('a move is heard with no network, after a visit that never left Home', async ({
   app,
   page,
   context,
@@ -192,7 +192,9 @@ test('a move is heard, with the network cut as soon as Home shows', async ({
     };
   });
   await app.launch({ player: taughtPlayer() });
+  await page.evaluate(() => navigator.serviceWorker.ready);
   await context.setOffline(true);
+  await page.reload();
   await app.tap('home-daily', `cell-${CELL}`, `key-${puzzle.solution[CELL]}`);
   await expect(page.locator('body')).toHaveAttribute('data-heard', 'true');
 });

@@ -20,9 +20,13 @@ export const touchProps = (onPress) => ({
     fingerUp(fingerOf(event));
   },
   onPointerCancel: forgetFinger,
+  // Spares the browser the mouse events and the click that it would make of the touch.
+  onTouchEnd: (event) => {
+    if (event.cancelable) event.preventDefault();
+  },
   // A long touch is a hold, not a call for the browser's menu.
   onContextMenu: (event) => event.preventDefault(),
-  // A keyboard or a screen reader clicks with no touch. A touch's own click has been answered.
+  // A keyboard or a screen reader clicks with no touch. A mouse's click has been answered.
   onPress: ({ timeStamp }) => {
     const isAnswered =
       lastLift?.onPress === onPress && timeStamp - lastLift.at < LONGEST_CLICK_DELAY_MS;

@@ -15,6 +15,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Nothing slides here, so a screen has appeared as soon as it is mounted.
+jest.mock('react-native-screens', () => {
+  const { createElement, useEffect, useEffectEvent } = require('react');
+  const screens = jest.requireActual('react-native-screens');
+  const ScreenStackItem = (props) => {
+    const appear = useEffectEvent(props.onAppear);
+    useEffect(() => appear(), []);
+    return createElement(screens.ScreenStackItem, props);
+  };
+  return { ...screens, ScreenStackItem };
+});
+
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: mockDevice.languageTag }],
   getCalendars: () => [{ timeZone: mockDevice.timeZone, firstWeekday: mockDevice.firstWeekday }],

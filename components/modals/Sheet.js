@@ -1,7 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasScreenArrived } from '../../contexts/ArrivalContext.js';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
 import useReducedMotion from '../../hooks/useReducedMotion.js';
@@ -16,31 +16,14 @@ import UnsavedNotice from '../UnsavedNotice.js';
 // Left to itself, a Modal turns an iPhone upright.
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
-/** False while the screen is covered or sliding: iOS may never present a Modal mounted then. */
-const useIsScreenInPlace = () => {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const [hasArrived, setHasArrived] = useState(true);
-
-  useEffect(
-    () => navigation.addListener('transitionStart', () => setHasArrived(false)),
-    [navigation],
-  );
-  useEffect(
-    () => navigation.addListener('transitionEnd', ({ data }) => setHasArrived(!data.closing)),
-    [navigation],
-  );
-
-  return isFocused && hasArrived;
-};
-
 /** A bottom sheet. It steps aside while another screen covers its own. `footer` never scrolls. */
 const Sheet = ({ testID, title, onClose, footer, children }) => {
   const styles = useStyles();
   const { t } = useLocale();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
-  if (!useIsScreenInPlace()) return null;
+  const hasScreenArrived = useHasScreenArrived();
+  if (!useIsFocused() || !hasScreenArrived) return null;
 
   return (
     <Modal

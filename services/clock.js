@@ -44,6 +44,10 @@ export const createStopwatch = (initialMs) => {
     start: () => {
       startedAt ??= performance.now();
     },
+    /** Moves on to `ms` if it is behind that. */
+    catchUp: (ms) => {
+      bankedMs += Math.max(0, ms - read());
+    },
     stop: () => {
       bankedMs = read();
       startedAt = null;

@@ -47,6 +47,8 @@ const Sheet = ({ testID, title, onClose, footer, children }) => {
           <View style={styles.gap} />
           <View testID={testID} style={[styles.sheet, { paddingBottom: bottom }]}>
             <ScrollView
+              // New content under a new title starts at the top.
+              key={title}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}

@@ -38,10 +38,15 @@ const KEYBOARD_HEIGHT = 300;
 
 export class Phone {
   log = emptyLog();
+  isDiskFull = false;
+  sharedTexts = [];
+  sharedFiles = []; // Each is `{ name, text }`
+  fileToPick = null; // What the document picker gives; with none, it is cancelled
 
   /** `player` is whose progress it holds, and `at` what its clock reads. The rest are settings. */
   static async launch(platform, { player, disk, at = '2027-01-06T12:00Z', ...settings } = {}) {
-    jest.setSystemTime(Date.parse(at));
+    // A new clock, with none of the timers that an earlier test's app left running.
+    jest.useFakeTimers({ now: Date.parse(at) });
     const phone = new Phone(platform, settings, player ? entriesOf(player.saved) : disk);
     await phone.relaunch();
     return phone;
@@ -193,6 +198,17 @@ export class Phone {
     await this.emit('appStateDidChange', { app_state: 'background' });
     jest.setSystemTime(Date.parse(instant));
     await this.emit('appStateDidChange', { app_state: 'active' });
+  }
+
+  /** Pulls the notifications down for that long. Android leaves the app active under them. */
+  async readNotifications(ms) {
+    const setCovered = (isCovered) =>
+      this.platform === 'ios'
+        ? this.emit('appStateDidChange', { app_state: isCovered ? 'inactive' : 'active' })
+        : this.emit('appStateFocusChange', !isCovered);
+    await setCovered(true);
+    await this.wait(ms);
+    await setCovered(false);
   }
 
   /** Changes the phone's own settings, or turns it, while the app runs. */

@@ -3,6 +3,5 @@ export default {
   roots: ['<rootDir>/phone'],
   testMatch: ['**/*.test.js'],
   testTimeout: 120_000,
-  fakeTimers: { enableGlobally: true },
   transform: { '\\.js$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
 };

@@ -1,5 +1,6 @@
 // Stands in for the `expo` global, which holds the native half of each Expo library.
 import { parse } from 'node:path';
+import { fileModules } from './files.js';
 
 class EventEmitter {
   addListener() {
@@ -52,6 +53,7 @@ export const expoGlobal = (phone) => {
     SharedRef: SharedObject,
     getViewConfig: () => ({ validAttributes: { colors: true }, directEventTypes: {} }),
     modules: {
+      ...fileModules(phone),
       ExpoAsset: { downloadAsync: async (uri) => uri },
       ExpoAudio: audio(phone),
       ExpoFontLoader: fontLoader(),

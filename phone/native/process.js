@@ -45,7 +45,7 @@ export const startProcess = (phone) => {
 
   const { manager, send } = createViews((root) => display.show(root));
   const display = createDisplay(phone.platform, send, timers);
-  const touchScreen = createTouchScreen(send);
+  const touchScreen = createTouchScreen(phone.platform, send);
   const callable = {};
 
   const context = createContext({

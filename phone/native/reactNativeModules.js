@@ -36,50 +36,54 @@ export const safeAreaOf = ({ width, height }) => ({
       : { top: 47, bottom: 34, left: 0, right: 0 },
 });
 
-// A call lands a moment after it is made, so a kill can come between the two.
-const asyncStorage = (disk, { setTimeout }) => ({
-  getAllKeys: (answer) => setTimeout(() => answer(null, [...disk.keys()])),
-  multiGet: (keys, answer) =>
-    setTimeout(() =>
-      answer(
-        null,
-        keys.map((key) => [key, disk.get(key) ?? null]),
-      ),
-    ),
-  multiSet: (entries, answer) =>
-    setTimeout(() => {
-      entries.forEach(([key, text]) => disk.set(key, text));
-      answer(null);
-    }),
-  multiRemove: (keys, answer) =>
-    setTimeout(() => {
-      keys.forEach((key) => disk.delete(key));
-      answer(null);
-    }),
-});
+const asyncStorage = (phone, timers) => {
+  const { disk } = phone;
+  // A call lands a moment after it is made, so a kill can come between the two.
+  const read = (answer, look) => timers.setTimeout(() => answer(null, look()));
+  const write = (answer, change) =>
+    timers.setTimeout(() => {
+      if (phone.isDiskFull) return answer([{ message: 'The disk is full.' }]);
+      change();
+      return answer(null);
+    });
 
-const iosModules = ({ log }) => ({
+  return {
+    getAllKeys: (answer) => read(answer, () => [...disk.keys()]),
+    multiGet: (keys, answer) => read(answer, () => keys.map((key) => [key, disk.get(key) ?? null])),
+    multiSet: (pairs, answer) => write(answer, () => pairs.forEach((pair) => disk.set(...pair))),
+    multiRemove: (keys, answer) => write(answer, () => keys.forEach((key) => disk.delete(key))),
+  };
+};
+
+const iosModules = ({ log, sharedTexts }) => ({
   AccessibilityManager: {
     getCurrentReduceMotionState: (answer) => answer(false),
     announceForAccessibility: (text) => log.speech.push({ text, interrupts: true }),
     announceForAccessibilityWithOptions: (text, { queue }) =>
       log.speech.push({ text, interrupts: !queue }),
   },
+  ActionSheetManager: {
+    showShareActionSheetWithOptions: ({ message }, onFailure, onSuccess) => {
+      sharedTexts.push(message);
+      onSuccess(true);
+    },
+  },
   LinkingManager: { getInitialURL: async () => null },
 });
 
-const androidModules = ({ log }) => ({
+const androidModules = ({ log, sharedTexts }) => ({
   AccessibilityInfo: {
     isReduceMotionEnabled: (answer) => answer(false),
     announceForAccessibility: (text) => log.speech.push({ text }),
   },
   DeviceEventManager: { invokeDefaultBackPressHandler: () => (log.hasLeftApp = true) },
   IntentAndroid: { getInitialURL: async () => null },
+  ShareModule: { share: async ({ message }) => sharedTexts.push(message) },
   SoundManager: { playTouchSound: () => log.sounds.push('system click') },
 });
 
 export const reactNativeModules = (phone, timers, touchScreen) => {
-  const { platform, settings, disk, log } = phone;
+  const { platform, settings, log } = phone;
   const modules = {
     ...keyedBy(SILENT, () => ({})),
     ...(platform === 'ios' ? iosModules(phone) : androidModules(phone)),
@@ -104,7 +108,7 @@ export const reactNativeModules = (phone, timers, touchScreen) => {
         ...(platform === 'ios' ? { osVersion: '27.0', interfaceIdiom: 'phone' } : { Version: 36 }),
       }),
     },
-    RNCAsyncStorage: asyncStorage(disk, timers),
+    RNCAsyncStorage: asyncStorage(phone, timers),
     RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics: safeAreaOf(settings) }) },
     SourceCode: { getConstants: () => ({ scriptURL: 'file:///app/main.jsbundle' }) },
     StatusBarManager: { setStyle: (style) => (log.statusBar = style) },

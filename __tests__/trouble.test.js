@@ -49,7 +49,7 @@ test('after a failed read the player can play on, and the saved progress is unto
   device.disk = memoryDisk(HEALTHY);
   device.disk.failsRead = () => true;
   await launch();
-  await tap('read-play-on', 'home-daily', 'lesson-done');
+  await tap('read-play-on', 'home-daily');
   await enterOne();
   expect([isShown('unsaved-notice'), device.disk.writes]).toEqual([true, []]);
 });

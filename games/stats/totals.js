@@ -71,24 +71,23 @@ export const solveCounts = ({ modes, techniques, tiers }) => ({
   tiers: sum(TIERS.flatMap((tier) => tiers[tier])),
 });
 
-const mergeFigures = (a, b, sums) => ({
-  ...a,
-  ...keyedBy(sums, (name) => Math.max(a[name], b[name])),
+const mergeSolved = (a, b) => ({
+  ...(b.solved > a.solved ? b : a),
   bestTimeMs: betterTime(a.bestTimeMs, b.bestTimeMs),
 });
 
-/** The two may have counted the same games, so each sum is the larger one, not both added. */
+const mergeEndings = (a, b) => ({
+  ...mergeSolved(a, b),
+  failed: Math.max(a.failed, b.failed),
+  abandoned: Math.max(a.abandoned, b.abandoned),
+});
+
+/** The two may have counted the same games, so they are never added: the fuller count wins. */
 export const mergeTotals = (a, b) => ({
   ...a,
-  modes: keyedBy(MODES, (mode) =>
-    mergeFigures(a.modes[mode], b.modes[mode], ['solved', 'timeMs', 'mistakes']),
-  ),
-  techniques: keyedBy(TECHNIQUE_IDS, (id) =>
-    mergeFigures(a.techniques[id], b.techniques[id], ['solved', 'failed', 'abandoned']),
-  ),
-  tiers: keyedBy(TIERS, (tier) =>
-    a.tiers[tier].map((count, band) => Math.max(count, b.tiers[tier][band])),
-  ),
+  modes: keyedBy(MODES, (mode) => mergeSolved(a.modes[mode], b.modes[mode])),
+  techniques: keyedBy(TECHNIQUE_IDS, (id) => mergeEndings(a.techniques[id], b.techniques[id])),
+  tiers: keyedBy(TIERS, (tier) => (sum(b.tiers[tier]) > sum(a.tiers[tier]) ? b : a).tiers[tier]),
 });
 
 /** From 0 to 1, for each technique that the player has met. */

@@ -24,7 +24,7 @@ test('the tests have a record of every part', () => {
 });
 
 describe.each(Object.entries(DAMAGE))('a record that is %s', (_, damage) => {
-  test.each(KEYS)('under %s costs no other progress and is never overwritten', async (key) => {
+  test.each(KEYS)('under %s costs no other progress and its text is kept', async (key) => {
     const damaged = damage(HEALTHY.get(key));
     const disk = memoryDisk([...HEALTHY, [key, damaged]]);
     const { player, save } = await launch(disk);
@@ -72,6 +72,15 @@ test('a damaged best depth and a damaged badge come back too', async () => {
   const disk = memoryDisk([...HEALTHY, ['sudoku/endless', '{'], ['sudoku/badges', '{']]);
   const { saved } = (await launch(disk)).player;
   expect([saved.endless.bestDepth, saved.badges[0].month]).toEqual([3, '2026-02']);
+});
+
+test('a record that is damaged a second time has both of its texts kept', async () => {
+  const disk = memoryDisk(HEALTHY);
+  for (const text of ['{"first', '{"second']) {
+    disk.texts.set('sudoku/streak', text);
+    await launch(disk);
+  }
+  expect([...disk.texts.values()]).toEqual(expect.arrayContaining(['{"first', '{"second']));
 });
 
 describe('a failed read', () => {

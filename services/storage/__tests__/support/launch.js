@@ -36,3 +36,12 @@ export const seasonedPlayer = () => {
   player.solvesQuickly('p1-l1').passesStages(2).opens('p1-l2').fillsAllBut(30).does('fillNotes');
   return player.at('2027-01-06T12:00Z');
 };
+
+/** The disk's entries with one record's data changed in place by `edit`. */
+export const edited = (entries, key, edit) => {
+  const record = JSON.parse(new Map(entries).get(key));
+  edit(record.data, record);
+  return new Map([...entries, [key, JSON.stringify(record)]]);
+};
+
+export const solveCount = ({ saved }, mode) => saved.totals.modes[mode].solved;

@@ -2,13 +2,12 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
-import CrashNotice from './components/CrashNotice.js';
-import ErrorBoundary from './components/ErrorBoundary.js';
+import ErrorBoundary, { CrashNotice } from './components/ErrorBoundary.js';
 import LanguageGate from './components/LanguageGate.js';
 import ReadGate from './components/ReadGate.js';
 import Shell from './components/Shell.js';
 import AppProviders from './contexts/AppProviders.js';
-import useVault from './hooks/useVault.js';
+import useOpenedStore from './hooks/useOpenedStore.js';
 import Navigator from './navigation/Navigator.js';
 import { FONT_FILES } from './theme/fonts.js';
 
@@ -17,13 +16,13 @@ SplashScreen.preventAutoHideAsync();
 
 const App = () => {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const { vault, openings, reopen } = useVault();
+  const store = useOpenedStore();
   // A browser's address would lead straight back to the screen that crashed.
   const [hasCrashed, setHasCrashed] = useState(false);
-  if (!vault || !(areFontsLoaded || fontError)) return null;
+  if (!store || !(areFontsLoaded || fontError)) return null;
 
   const inApp = (content) => (
-    <AppProviders vault={vault}>
+    <AppProviders store={store}>
       <Shell>{content}</Shell>
     </AppProviders>
   );
@@ -39,9 +38,9 @@ const App = () => {
   // The boundary is outside the providers, so that it catches a fault in the rules too.
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ErrorBoundary key={openings} fallback={crashNotice}>
+      <ErrorBoundary fallback={crashNotice}>
         {inApp(
-          <ReadGate isWhollyRead={vault.isWhollyRead} onRetry={reopen}>
+          <ReadGate>
             <LanguageGate>
               <Navigator startsAtHome={hasCrashed} />
             </LanguageGate>

@@ -80,7 +80,7 @@ export default [
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
-    files: [...TESTS, 'phone/**'],
+    files: TESTS,
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
 ];

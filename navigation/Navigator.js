@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { ArrivalProvider } from '../contexts/ArrivalContext.js';
 import { useLocale } from '../contexts/LocaleContext.js';
 import { FrozenGames } from '../contexts/ProgressContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
@@ -33,11 +34,13 @@ const FrozenWhenCovered = ({ children }) => (
 );
 
 const screenLayout = ({ route, navigation, children }) => (
-  <FrozenWhenCovered>
-    <AddressedBoard route={route} navigation={navigation}>
-      {children}
-    </AddressedBoard>
-  </FrozenWhenCovered>
+  <ArrivalProvider>
+    <FrozenWhenCovered>
+      <AddressedBoard route={route} navigation={navigation}>
+        {children}
+      </AddressedBoard>
+    </FrozenWhenCovered>
+  </ArrivalProvider>
 );
 
 const AT_HOME = { routes: [{ name: 'Home' }] };

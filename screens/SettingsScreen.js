@@ -7,6 +7,7 @@ import LanguageSheet from '../components/modals/LanguageSheet.js';
 import ResetSheet from '../components/modals/ResetSheet.js';
 import Page from '../components/Page.js';
 import Section from '../components/Section.js';
+import BackupSection from '../components/settings/BackupSection.js';
 import LessonList from '../components/settings/LessonList.js';
 import PlanCard from '../components/settings/PlanCard.js';
 import SwitchRow from '../components/settings/SwitchRow.js';
@@ -45,6 +46,7 @@ const SettingsScreen = () => {
           <SwitchRow setting="autoRemoveNotes" />
         </Card>
       </Section>
+      <BackupSection />
       <Section title={t('settings.library')}>
         <LessonList />
       </Section>

@@ -31,6 +31,9 @@ const usePlay = ({ game, isPaused }, isHeld) => {
     [actions, stopwatch],
   );
 
+  // The same board may have been played on in another browser tab.
+  useLayoutEffect(() => stopwatch.catchUp(game.elapsedMs), [stopwatch, game.elapsedMs]);
+
   useLayoutEffect(() => {
     if (!isRunning) return undefined;
     const saveTime = () => actions.saveTimePlayed({ gameId: game.id, elapsedMs: stopwatch.read() });

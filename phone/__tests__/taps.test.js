@@ -1,12 +1,8 @@
-import { TECHNIQUE_IDS } from '../../engine/ladder.js';
-import { Player } from '../../games/__tests__/support/player.js';
 import { PLATFORMS, Phone } from '../Phone.js';
+import { taughtPlayer } from './support/players.js';
 
 const ON_GRID = { x: 60, y: 300 };
 const ON_PAD = { x: 200, y: 700 };
-
-const taughtPlayer = () =>
-  new Player().does('changeSettings', { changes: { seenLessons: TECHNIQUE_IDS } });
 
 describe.each(PLATFORMS)('on %s', (platform) => {
   let phone;

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { neededSteps } from '../../engine/walkthrough.js';
+import useAnnouncement from '../../hooks/useAnnouncement.js';
 import useDelay from '../../hooks/useDelay.js';
 import { FLOURISH_MS } from '../board/Flourish.js';
 import Button from '../Button.js';

@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { LEVEL_REFS, levelPuzzle } from '../games/campaign/packs.js';
 import { STORE_DEADLINE_MS } from '../services/purchases/deadline.js';
 import { SIMULATION_KEY } from '../services/purchases/localStore.js';
 import {
+  board,
   element,
   isShown,
   launch,
+  makeMistakes,
   relaunch,
   sleepUntil,
   tap,
@@ -144,5 +147,54 @@ describe('a plan that runs out', () => {
     await tap('home-settings', 'settings-restore');
     expect(element('theme-warmLight')).toBeChecked();
     expect(element('settings-premium')).toHaveTextContent(/stopped on 9 February 2027/);
+  });
+});
+
+describe('a lapse under a half-played level', () => {
+  const LAPSE = '2027-01-06T12:00:30Z';
+  const subscriber = () =>
+    taughtPlayer().buysPremium({
+      productId: 'monthly',
+      expiresAt: '2027-01-03T12:00:30Z',
+      lifetime: false,
+    });
+
+  test('in pack 5 is told, and the board is whole after renewing', async () => {
+    const player = subscriber();
+    for (const ref of LEVEL_REFS.slice(0, 60)) player.solvesQuickly(ref);
+    await launch(player.opens('p5-l1').fillsAllBut(9).errs(5));
+    await tap('home-continue');
+    await sleepUntil(LAPSE);
+    expect(element('lapse-sheet')).toHaveTextContent(/Premium has ended.*This board is saved/);
+    await tap('lapse-close', 'home-continue', 'premium-buy', 'back', 'home-continue');
+    expect([board(), isShown('lapse-sheet')]).toEqual([player.game.cells, false]);
+  });
+
+  test('lets no slip fail it until the player has been told', async () => {
+    await launch(subscriber().opens('p1-l1').errs(5));
+    await tap('home-continue');
+    // The screen does not notice until the minute turns.
+    jest.setSystemTime(Date.parse(LAPSE));
+    await makeMistakes(levelPuzzle('p1-l1'), 1);
+    expect(isShown('failure-sheet')).toBe(false);
+
+    await wait(60_000);
+    expect(element('lapse-sheet')).toHaveTextContent(/1 more mistake fails this level/);
+    await tap('lapse-close');
+    await makeMistakes(levelPuzzle('p1-l1'), 1);
+    expect(isShown('failure-sheet')).toBe(true);
+  });
+
+  test('while the app is closed is told once, on the level and not on a daily', async () => {
+    jest.setSystemTime(Date.parse(LAPSE));
+    await launch(subscriber().opens('p1-l1').errs(1));
+    await tap('home-daily');
+    expect(isShown('lapse-sheet')).toBe(false);
+    await tap('back', 'home-continue');
+    expect(element('lapse-sheet')).toHaveTextContent(/2 more mistakes fail this level/);
+    await tap('lapse-close');
+    await relaunch();
+    await tap('home-continue');
+    expect(isShown('lapse-sheet')).toBe(false);
   });
 });

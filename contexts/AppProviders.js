@@ -4,7 +4,7 @@ import { PremiumProvider } from './PremiumContext.js';
 import { ProgressProvider } from './ProgressContext.js';
 import { ThemeProvider } from './ThemeContext.js';
 
-const AppProviders = ({ vault, store = vault, children }) => (
+const AppProviders = ({ store, children }) => (
   <ClockProvider>
     <ProgressProvider store={store}>
       <PremiumProvider>

@@ -1,5 +1,0 @@
-import useOpenedStore from './useOpenedStore.js';
-
-const useVault = () => ({ vault: useOpenedStore() });
-
-export default useVault;

@@ -9,48 +9,28 @@ import { MODES, modeOf, puzzleOf } from '../../games/modes.js';
 import { SCORES } from '../../games/stats/profile.js';
 import { TIME_BANDS, solveCounts } from '../../games/stats/totals.js';
 import { keyedBy, range } from '../../utils/collections.js';
-import { DATE_PATTERN, dayOfMonth, monthOf } from '../../utils/dates.js';
-
-// Beyond any lifetime of play, and small enough that sums and products stay exact.
-const MAX_COUNT = 2 ** 30;
-const MAX_MS = 2 ** 42;
-
-const isBetween = (value, low, high) => Number.isInteger(value) && value >= low && value <= high;
-const isMask = (value) => isBetween(value, 0, 0b111111111);
-const isMonth = (text) => DATE_PATTERN.test(`${text}-01`);
-const isDate = (text) =>
-  DATE_PATTERN.test(text) &&
-  (dayOfMonth(text) <= 28 || new Date(text).getUTCDate() === dayOfMonth(text));
-
-// Unlike `v.object`, this keeps fields that it does not know, which a later release may have added.
-const fields = v.looseObject;
-const each = (keys, schema) => fields(keyedBy(keys, () => schema));
-const between = (low, high) => v.custom((value) => isBetween(value, low, high));
-const textThat = (isValid) => v.custom((value) => typeof value === 'string' && isValid(value));
-
-// Valibot's own `record` would take an array for an empty record.
-const tableOf = (key, value) =>
-  v.pipe(
-    v.custom((input) => !Array.isArray(input)),
-    v.record(key, value),
-  );
-
-/** Checks each field against the others. A failure names its field, so that the rest can be kept. */
-const checkFields = (isPossible) =>
-  v.rawCheck(({ dataset: { typed, value }, addIssue }) => {
-    if (!typed) return;
-    for (const key in value) if (!isPossible(value, key)) addIssue({ path: [{ key }] });
-  });
-
-const flag = v.boolean();
-const count = between(0, MAX_COUNT);
-const duration = between(0, MAX_MS);
-const bestTime = v.nullable(duration);
-const date = textThat(isDate);
-const instant = textThat((text) => isDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text)));
-const technique = v.picklist(TECHNIQUE_IDS);
-const mode = v.picklist(MODES);
-const ref = textThat((text) => text.length < `depth-${MAX_COUNT}`.length);
+import { monthOf } from '../../utils/dates.js';
+import {
+  bestTime,
+  between,
+  checkFields,
+  count,
+  date,
+  duration,
+  each,
+  fields,
+  flag,
+  instant,
+  isDate,
+  isMask,
+  isMonth,
+  mode,
+  ordinal,
+  ref,
+  tableOf,
+  technique,
+  textThat,
+} from './values.js';
 
 export const settings = fields({
   theme: v.nullable(v.string()),
@@ -178,7 +158,7 @@ export const levels = tableOf(
 
 export const endless = v.pipe(
   fields({
-    currentDepth: between(1, MAX_COUNT),
+    currentDepth: ordinal,
     bestDepth: count,
     runActive: flag,
     runsStarted: count,
@@ -191,7 +171,7 @@ export const endless = v.pipe(
 
 // A Solve is stored as a row of these columns, which takes half the room of an object.
 const SOLVE = {
-  serial: between(1, MAX_COUNT),
+  serial: ordinal,
   id: v.string(),
   mode,
   ref,

@@ -1,0 +1,51 @@
+// The kinds of value that schemas.js builds its records from.
+import * as v from 'valibot';
+import { TECHNIQUE_IDS } from '../../engine/ladder.js';
+import { MODES } from '../../games/modes.js';
+import { keyedBy } from '../../utils/collections.js';
+import { DATE_PATTERN, dayOfMonth } from '../../utils/dates.js';
+
+// Beyond any lifetime of play, and small enough that sums and products stay exact.
+const MAX_COUNT = 2 ** 30;
+const MAX_MS = 2 ** 42;
+
+const isBetween = (value, low, high) => Number.isInteger(value) && value >= low && value <= high;
+export const isMask = (value) => isBetween(value, 0, 0b111111111);
+export const isMonth = (text) => DATE_PATTERN.test(`${text}-01`);
+export const isDate = (text) =>
+  DATE_PATTERN.test(text) &&
+  (dayOfMonth(text) <= 28 || new Date(text).getUTCDate() === dayOfMonth(text));
+
+// Unlike `v.object`, this keeps fields that it does not know, which a later release may have added.
+export const fields = v.looseObject;
+export const each = (keys, schema) => fields(keyedBy(keys, () => schema));
+export const between = (low, high) => v.custom((value) => isBetween(value, low, high));
+export const textThat = (isValid) =>
+  v.custom((value) => typeof value === 'string' && isValid(value));
+
+// Valibot's own `record` would take an array for an empty record.
+export const tableOf = (key, value) =>
+  v.pipe(
+    v.custom((input) => !Array.isArray(input)),
+    v.record(key, value),
+  );
+
+/** Checks each field against the others. A failure names its field, so that the rest can be kept. */
+export const checkFields = (isPossible) =>
+  v.rawCheck(({ dataset: { typed, value }, addIssue }) => {
+    if (!typed) return;
+    for (const key in value) if (!isPossible(value, key)) addIssue({ path: [{ key }] });
+  });
+
+export const flag = v.boolean();
+export const count = between(0, MAX_COUNT);
+export const ordinal = between(1, MAX_COUNT);
+export const duration = between(0, MAX_MS);
+export const bestTime = v.nullable(duration);
+export const date = textThat(isDate);
+export const instant = textThat(
+  (text) => isDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text)),
+);
+export const technique = v.picklist(TECHNIQUE_IDS);
+export const mode = v.picklist(MODES);
+export const ref = textThat((text) => text.length < `depth-${MAX_COUNT}`.length);

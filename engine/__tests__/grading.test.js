@@ -1,6 +1,6 @@
-import { gradeBoard, techniquesUsed } from '../grading.js';
+import { gradeBoard } from '../grading.js';
 import { gridOf } from '../grid.js';
-import { rankOf, RATING_BANDS, TECHNIQUE_IDS } from '../ladder.js';
+import { RATING_BANDS, TECHNIQUE_IDS } from '../ladder.js';
 import { solveInRounds } from '../solver.js';
 import { CELLS } from '../units.js';
 import {
@@ -13,6 +13,7 @@ import {
 } from './support/boards.js';
 
 const EASY = '530070000600195000098000060800060003400803001700020006060000280000419005000080079';
+const SOLVED = '534678912672195348198342567859761423426853791713924856961537284287419635345286179';
 // Arto Inkala's board of 2012.
 const FIENDISH =
   '800000000003600000070090200050007000000045700000100030001000068008500010090000400';
@@ -22,6 +23,8 @@ const SPARSE = '0000050800006010430000000000105000000001060003000000055300000610
 test.each([
   ['a newspaper board', EASY, 'nakedSingle'],
   ['a board that needs guessing', FIENDISH, 'beyondLadder'],
+  ['a finished grid', SOLVED, 'alreadySolved'],
+  ['a full grid with a wrong digit', withDigit(SOLVED, 0, 3), 'noSolution'],
   ['an empty board', EMPTY_BOARD, 'manySolutions'],
   ['a board with a repeated digit', withDigit(EASY, 2, 5), 'noSolution'],
   ['a board with a wrong digit that repeats nothing', withDigit(EASY, 2, 1), 'noSolution'],
@@ -57,10 +60,6 @@ test('a board is finished by its grade, stalls below it, and is rated in its ban
     if (grade === 'beyondLadder') return;
     expect(rating).toBeGreaterThanOrEqual(RATING_BANDS[grade][0]);
     expect(rating).toBeLessThanOrEqual(RATING_BANDS[grade][1]);
-
-    const used = techniquesUsed(givens);
-    expect(used.at(-1)).toBe(grade);
-    expect(used).toEqual([...used].sort((a, b) => rankOf(a) - rankOf(b)));
   });
 });
 

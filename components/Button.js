@@ -24,6 +24,9 @@ const Button = ({ label, icon, isPrimary, isDanger, isCompact, style, ...rest })
 const useStyles = themedStyles((colors) => ({
   button: {
     flexDirection: 'row',
+    // Long words go under the icon, where they have the whole width.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,

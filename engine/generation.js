@@ -29,7 +29,7 @@ function randomSolution(random) {
   for (const box of DIAGONAL_BOXES) {
     shuffled(DIGITS, random).forEach((digit, position) => place(grid, UNITS[box][position], digit));
   }
-  // The search tries low digits first, and new labels hide that habit.
+  // The search tries low digits first, so the digits are relabelled to remove that bias.
   const labels = shuffled(DIGITS, random);
   const [{ digits }] = firstSolutions(grid, 1);
   for (let cell = 0; cell < CELL_COUNT; cell++) digits[cell] = labels[digits[cell] - 1];

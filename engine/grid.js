@@ -1,8 +1,11 @@
-// A grid is a board being solved. Its candidates are bitboards: for each digit and each band of
-// three rows, one 27-bit plane of the cells that can still take the digit, in reading order.
-// Placing a digit is then a dozen ANDs, and singles are found 27 cells at a time.
-// `digits` and `planes` are plain arrays, which copy faster than small typed ones. `tables` is the
-// cache of tables.js.
+// A grid is a board being solved:
+//   digits      the digit in each cell; 0 where it is empty
+//   planes      its candidates. For each digit and each band of three rows there is one plane: 27
+//               bits, in reading order, for the cells that can still take the digit. Placing a
+//               digit is then a dozen ANDs, and singles are found 27 cells at a time.
+//   emptyCount  how many cells are empty
+//   tables      what tables.js has worked out from the planes; null after any change
+// `digits` and `planes` are plain arrays, which copy faster than small typed ones.
 import { range } from '../utils/collections.js';
 import { digitAt, lowestIndex } from './candidates.js';
 import { CELL_COUNT, CELLS, PEERS } from './units.js';
@@ -67,7 +70,7 @@ export function applyDeduction(grid, { placement, eliminations }) {
   else for (const { cell, digit } of eliminations) eliminate(grid, cell, digit);
 }
 
-/** The grid of 81 digits, 0 for an empty cell; or null if a unit repeats one. Keeps the array. */
+/** The grid of 81 digits, or null if a unit repeats one. Solving it writes to the same array. */
 export function gridOfDigits(digits) {
   const planes = OPEN_PLANES.slice();
   const filled = [0, 0, 0];
@@ -87,7 +90,7 @@ export function gridOfDigits(digits) {
   return { digits, planes, emptyCount, tables: null };
 }
 
-/** Likewise for an 81-character board. */
+/** The grid of an 81-character board, or null if a unit repeats a digit. */
 export function gridOf(board) {
   const digits = CELLS.slice();
   for (let cell = 0; cell < CELL_COUNT; cell++) digits[cell] = digitAt(board, cell);

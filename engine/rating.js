@@ -17,7 +17,7 @@ const SCALES = {
   xyChain: { cost: 12, efforts: [1350, 8500] },
 };
 
-/** The looking that a solve takes: much in a round with many empty cells and few moves open. */
+/** How much searching a solve takes. A round costs more with many empty cells and few moves. */
 function effortOf(rounds) {
   let effort = 0;
   for (const { technique, deductions, emptyCount } of rounds) {

@@ -1,5 +1,6 @@
 // Trial and error, for what logic cannot say: whether a board has no solution, one or several.
-// A constraint is a cell in need of a digit (0-80), or a slot in need of a cell (81 + slot).
+// A constraint is a cell in need of a digit (0-80), or a unit's digit in need of a cell
+// (81 + its slot in tables.js).
 import { range } from '../utils/collections.js';
 import { sizeOf } from './candidates.js';
 import { BAND_COUNT, canHold, copyGrid, lowestCell, place, planeOf } from './grid.js';
@@ -104,7 +105,7 @@ function explore(grid, search) {
   search.failures[constraint]++;
 }
 
-/** Up to `limit` solved grids that complete this one. It uses the grid up. */
+/** Up to `limit` solved grids that complete this one. It changes the grid that it is given. */
 export function firstSolutions(grid, limit) {
   const search = { limit, solutions: [], guessCount: 0, failures: NO_FAILURES.slice() };
   explore(grid, search);

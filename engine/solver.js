@@ -1,4 +1,22 @@
-// The logic solver. Each technique is an object with:
+// The logic solver. Grades, hints and lessons are all made from its Deductions.
+//
+// A Deduction is one step of reasoning, as plain data:
+//   technique     its id in ladder.js
+//   cells         the cells of the pattern, ascending; a chain's are in the chain's order
+//   digits        the digits that it is about; for a chain, the one that an end must hold
+//   units         hidden single      the unit, which is the box if several units force the digit
+//                 pair or triple     the unit
+//                 locked candidates  the unit that confines the digit, then the one that loses it
+//                 fish               the base lines, then the cover lines
+//                 colour wrap        a unit that holds the false colour twice
+//                 any other          none
+//   eliminations  each { cell, digit } that it rules out; none for a single
+//   placement     the { cell, digit } that a single places; null for any other technique
+//   links         colouring and chains only: each { from, to, digit } that joins two of the cells
+//   variant       colouring only: 'wrap' or 'trap'
+//   colors        colouring only: the cells of each colour; in a wrap, the false colour is first
+//
+// Each technique is an object with:
 //   find(grid)                every deduction of its kind that changes the grid. It may assume
 //                             that the easier techniques have found nothing.
 //   recheck(grid, deduction)  that pattern as it stands on another grid of the same board, or
@@ -44,6 +62,7 @@ export const recheck = (grid, deduction) =>
 /**
  * Takes the grid as far as logic up to `limit` goes, and returns the rounds that it took. A round
  * makes all the easiest deductions at once, so the order in which they are found changes nothing.
+ * Each is { technique, deductions, emptyCount }, with the cells that were empty before it.
  */
 export function solveInRounds(grid, limit) {
   const rounds = [];

@@ -5,6 +5,7 @@ import { bitOf, itemsIn } from './candidates.js';
 import { BAND_COUNT, lowestCell, planeOf } from './grid.js';
 import { CELL_COUNT, CELLS, UNIT_COUNT, UNITS, UNITS_OF } from './units.js';
 
+// A slot is one digit of one unit.
 export const SLOT_COUNT = UNIT_COUNT * 9;
 export const slotOf = (unit, digit) => unit * 9 + digit - 1;
 

@@ -39,7 +39,7 @@ function extend(sets, view, size, eligible, members, options) {
   }
 }
 
-/** Adds the sets of one table that cost another member something. */
+/** Adds the sets of one table that take an option from some other member. */
 function addLockedSets(sets, masks, view, size) {
   const { indexes } = view;
   let eligible = 0;

@@ -40,7 +40,7 @@ const aloneInRows = (plane) =>
 const aloneInBoxes = (plane) =>
   ifAlone(plane & BOX) | ifAlone(plane & (BOX << 3)) | ifAlone(plane & (BOX << 6));
 
-/** The columns with one place for the digit, filled in from top to bottom of a plane. */
+/** A plane that holds every cell of each column with just one place for the digit. */
 function columnsWithOnePlace(planes, digit) {
   let once = 0;
   let twice = 0;

@@ -2,12 +2,13 @@ import { generateBoard, HALF_BOARD, togglePair } from '../../engine/generation.j
 import { gridOfDigits } from '../../engine/grid.js';
 import { solveInRounds } from '../../engine/solver.js';
 
-// Tries without coming any nearer, after which a fresh board is the better bet.
+// Tries without coming any nearer, after which the search starts on a fresh board.
 const PATIENCE = 250;
 // Far more than any order takes, so that an impossible one ends with an error.
 const MOST_STARTS = 100_000;
 
-// Distances for a board that is not yet of the right grade. Finer flaws stay far below them.
+// How far a board of the wrong grade is from the goal: it uses the technique and then stalls, is
+// solved without it, or stalls before using it. Flaws in a board of the right grade count far less.
 const STALLS_LATER = 1000;
 const TOO_EASY = 2000;
 const STALLS_FIRST = 3000;

@@ -12,11 +12,13 @@ import { climbTo } from './climb.js';
 // Enough to be a real position, and few enough for the candidates to be read on a small board.
 const EMPTY_CELLS = [28, 46];
 
-const outside = (value, [low, high]) => Math.max(0, low - value, value - high);
-const unless = (condition) => (condition ? 0 : 1);
+// Each of these counts flaws, so 0 means that the example is as wanted.
+const distanceOutside = (value, [low, high]) => Math.max(0, low - value, value - high);
+const flawUnless = (condition) => (condition ? 0 : 1);
 const distinct = (values) => new Set(values).size;
-const isIn = (kind, { units }) => unless(unitKind(units[0]) === kind);
-const removes = (counts, { eliminations }) => outside(eliminations.length, counts);
+const flawUnlessIn = (kind, { units }) => flawUnless(unitKind(units[0]) === kind);
+const eliminationsOutside = (counts, { eliminations }) =>
+  distanceOutside(eliminations.length, counts);
 
 /** A link between neighbouring cells leaves no room to draw it. */
 const crampedLinks = ({ links }) =>
@@ -33,31 +35,34 @@ function idleUnits(cell, board) {
 }
 
 const emptyIn = (unit, board) => UNITS[unit].filter((cell) => board[cell] === '0').length;
-const patternIn = (kind, counts) => (deduction) =>
-  isIn(kind, deduction) + removes(counts, deduction);
+const patternFlaws = (kind, counts) => (deduction) =>
+  flawUnlessIn(kind, deduction) + eliminationsOutside(counts, deduction);
 
 /** For each technique, how far a deduction on a board is from the clearest example of it. */
-const BLEMISHES = {
+const FLAWS_BY_TECHNIQUE = {
   nakedSingle: ({ cells }, board) => idleUnits(cells[0], board),
   hiddenSingle: (deduction, board) =>
-    isIn('box', deduction) + outside(emptyIn(deduction.units[0], board), [5, 6]),
-  nakedPairs: patternIn('row', [2, 4]),
-  lockedCandidates: patternIn('box', [2, 3]),
-  hiddenPairs: patternIn('box', [2, 4]),
-  nakedTriples: patternIn('row', [2, 4]),
-  hiddenTriples: (deduction) => removes([3, 5], deduction),
-  xWing: patternIn('row', [2, 3]),
-  swordfish: patternIn('row', [1, 4]),
+    flawUnlessIn('box', deduction) + distanceOutside(emptyIn(deduction.units[0], board), [5, 6]),
+  nakedPairs: patternFlaws('row', [2, 4]),
+  lockedCandidates: patternFlaws('box', [2, 3]),
+  hiddenPairs: patternFlaws('box', [2, 4]),
+  nakedTriples: patternFlaws('row', [2, 4]),
+  hiddenTriples: (deduction) => eliminationsOutside([3, 5], deduction),
+  xWing: patternFlaws('row', [2, 3]),
+  swordfish: patternFlaws('row', [1, 4]),
   coloring: (deduction) =>
-    unless(deduction.variant === 'trap') +
-    outside(deduction.cells.length, [4, 6]) +
-    removes([1, 1], deduction) +
+    flawUnless(deduction.variant === 'trap') +
+    distanceOutside(deduction.cells.length, [4, 6]) +
+    eliminationsOutside([1, 1], deduction) +
     crampedLinks(deduction),
   xyChain: (deduction) =>
-    outside(deduction.cells.length, [4, 4]) +
-    outside(distinct(deduction.cells.map(boxOf)), [4, 4]) +
-    outside(distinct([...deduction.digits, ...deduction.links.map(({ digit }) => digit)]), [4, 4]) +
-    removes([1, 1], deduction) +
+    distanceOutside(deduction.cells.length, [4, 4]) +
+    distanceOutside(distinct(deduction.cells.map(boxOf)), [4, 4]) +
+    distanceOutside(
+      distinct([...deduction.digits, ...deduction.links.map(({ digit }) => digit)]),
+      [4, 4],
+    ) +
+    eliminationsOutside([1, 1], deduction) +
     crampedLinks(deduction),
 };
 
@@ -70,7 +75,7 @@ function boardAtFirst(technique, { givens, rounds }) {
   return boardOf(grid);
 }
 
-/** The example that a solve offers, and its `flaws`. With none, a hint would say the same. */
+/** The example that a solve offers, and its `flaws`. With none, it is also the first hint there. */
 function exampleIn(technique, solve) {
   const boardState = boardAtFirst(technique, solve);
   const rounds = solveInRounds(gridOf(boardState), technique);
@@ -82,14 +87,14 @@ function exampleIn(technique, solve) {
   const flaws =
     stepsFirst * 3 +
     (deduction.placement ? 0 : deductions.length - 1) +
-    outside(emptyCount, EMPTY_CELLS) / 4 +
-    BLEMISHES[technique](deduction, boardState);
+    distanceOutside(emptyCount, EMPTY_CELLS) / 4 +
+    FLAWS_BY_TECHNIQUE[technique](deduction, boardState);
   if (flaws > 0) return { flaws };
 
   const puzzle = { solution: solve.solution.join(''), hardestTechnique: technique };
   const { steps } = findHint(boardState, puzzle);
-  const paysOff = steps.length <= 2 && `${steps[0].cells}` === `${deduction.cells}`;
-  return { flaws: unless(paysOff), boardState, deduction };
+  const leadsToPlacement = steps.length <= 2 && `${steps[0].cells}` === `${deduction.cells}`;
+  return { flaws: flawUnless(leadsToPlacement), boardState, deduction };
 }
 
 /** Fills an order from plan.js with an entry of data/lessons.json. */

@@ -1,4 +1,5 @@
 // Builds the files in data/: npm run puzzles -- [--threads N] [SET...]
+// The audit refuses a released set that comes out differently, so only the lessons can change.
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { audit } from './pipeline/audit.js';

@@ -1,11 +1,11 @@
 // The shape of each set as players meet it. `npm run check:boards` checks the boards one by one.
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { findHint } from '../../engine/hints.js';
 import { boardOf, gridOf } from '../../engine/grid.js';
 import { TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { firstSolutions } from '../../engine/search.js';
 import { easiestDeductions } from '../../engine/solver.js';
+import { changesToReleased, hashOf, RELEASED_HASHES } from '../../scripts/pipeline/released.js';
 import { range } from '../../utils/collections.js';
 import campaign from '../campaign.json' with { type: 'json' };
 import daily from '../daily.json' with { type: 'json' };
@@ -16,16 +16,23 @@ const givenCountOf = ({ givens }) => givens.replaceAll('0', '').length;
 const ratingsOf = (puzzles) => puzzles.map(({ rating }) => rating);
 const techniquesOf = (puzzles) => [...new Set(puzzles.map((puzzle) => puzzle.hardestTechnique))];
 
+describe('the released boards', () => {
+  test.each(['daily', 'campaign', 'endless'])('never change in %s.json', (set) => {
+    const text = readFileSync(require.resolve(`../${set}.json`), 'utf8').replaceAll('\r\n', '\n');
+    expect(hashOf(text)).toBe(RELEASED_HASHES[set]);
+  });
+
+  test('are refused by the build even if two of the same rating only swap places', () => {
+    expect(changesToReleased({ daily, campaign, endless })).toEqual([]);
+    const swapped = [endless[1], endless[0], ...endless.slice(2)];
+    expect(changesToReleased({ daily, campaign, endless: swapped })).toEqual([
+      'endless differs from the released boards, which must never change',
+    ]);
+  });
+});
+
 describe('the daily pool', () => {
   const onSlot = (slot) => daily.filter((_, index) => index % 7 === slot);
-
-  // Any change would give players on different versions different boards, and rewrite the archive.
-  test('never changes', () => {
-    const text = readFileSync(require.resolve('../daily.json'), 'utf8').replaceAll('\r\n', '\n');
-    expect(createHash('sha256').update(text).digest('hex')).toBe(
-      'd703ebe23835b62427e9de5da028afcdd5cebc7ecd3bbda73c6819c5ddfb878b',
-    );
-  });
 
   test.each([
     ['Monday', 1, ['nakedSingle']],

@@ -7,23 +7,17 @@ import { rankOf } from '../../engine/ladder.js';
 import { firstSolutions } from '../../engine/search.js';
 import { easiestDeductions, solveInRounds } from '../../engine/solver.js';
 import { CELLS } from '../../engine/units.js';
-import { hintTrail } from '../../engine/walkthrough.js';
 import { emptyAtFirst } from './climb.js';
 import { isFair } from './fairness.js';
 import { fingerprintOf } from './fingerprint.js';
+import { faultOfHints } from './hintFaults.js';
 import { PLAN } from './plan.js';
 import { FEWEST_EMPTY_AT_HARDEST } from './puzzle.js';
+import { changesToReleased } from './released.js';
 
 function solutionsOf(board) {
   const grid = /^\d{81}$/.test(board) && gridOf(board);
   return grid ? firstSolutions(grid, 2).map(boardOf) : [];
-}
-
-function hintsKeepToGrade(puzzle) {
-  const limit = rankOf(puzzle.hardestTechnique);
-  return [...hintTrail(puzzle)].every(({ steps }) =>
-    steps.every(({ technique }) => rankOf(technique) <= limit),
-  );
 }
 
 /** The first thing that is wrong with a Puzzle made for this order, or null. */
@@ -52,8 +46,7 @@ export function faultOfPuzzle(puzzle, order) {
   if (emptyAtFirst(hardestTechnique, solveInRounds(gridOf(givens))) < FEWEST_EMPTY_AT_HARDEST) {
     return 'keeps its hardest step until the end';
   }
-  if (!hintsKeepToGrade(puzzle)) return 'has a hint above its grade';
-  return isFair(puzzle) ? null : 'has too long a run or chain';
+  return faultOfHints(puzzle) ?? (isFair(puzzle) ? null : 'has too long a run or chain');
 }
 
 function faultOfLesson({ id, order, boardState, deduction }, { technique }) {
@@ -89,5 +82,6 @@ export function audit(sets) {
       return fault ? [`${entry.id} ${fault}`] : [];
     });
   });
-  return faults.length > 0 ? faults : findCopies(Object.values(sets).flat());
+  if (faults.length > 0) return faults;
+  return [...findCopies(Object.values(sets).flat()), ...changesToReleased(sets)];
 }

@@ -45,6 +45,13 @@ test('a completed unit chimes, and only the last digit plays the solved sound', 
   expect(device.announcements).toContain('Puzzle solved');
 });
 
+test('keeping what a hint crossed out is heard, with how many candidates went', async () => {
+  await launch(taughtPlayer().opens().playsSingles());
+  await tap('home-daily', 'tool-hint', 'hint-next', 'hint-keep');
+  expect(sounds()).toEqual(['erase']);
+  expect(device.announcements.at(-1)).toMatch(/^[1-9]\d* candidates? crossed out$/);
+});
+
 test('a move is answered once, and a restored game replays none', async () => {
   await openDaily();
   await enter(CELL, WRONG);

@@ -42,7 +42,7 @@ const SOUNDS = join(__dirname, '../../assets/sounds');
 for (const file of readdirSync(SOUNDS)) jest.doMock(join(SOUNDS, file), () => parse(file).name);
 
 jest.mock('expo-audio', () => ({
-  setAudioModeAsync: async (mode) => (mockDevice.audioMode = mode),
+  setAudioModeAsync: async () => {},
   createAudioPlayer: (name) => ({ seekTo: async () => {}, play: () => mockDevice.playSound(name) }),
 }));
 

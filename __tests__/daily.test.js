@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { dailyPuzzle } from '../games/daily/schedule.js';
-import { datesEndingOn } from '../utils/dates.js';
+import { datesEndingOn, datesOfMonth } from '../utils/dates.js';
 import {
   board,
   element,
   emptyCells,
+  enter,
   isShown,
   launch,
   relaunch,
@@ -54,20 +55,34 @@ test.each([
   expect(element('home-streak')).toHaveTextContent('2');
 });
 
-test('the Board warns in the last 15 minutes, and a solve after midnight says why it did not count', async () => {
+test('across midnight, the Board says that the day has ended and the sheet that the streak has', async () => {
   jest.setSystemTime(Date.parse('2027-01-10T23:44Z'));
-  await launch(taughtPlayer({ at: '2027-01-10T23:00Z' }).opens().fillsAllBut(2));
+  const counted = [...datesEndingOn('2026-12-20', 9), ...datesEndingOn('2027-01-09', 5)];
+  await launch(
+    taughtPlayer()
+      .solvesOn(...counted)
+      .at('2027-01-10T23:00Z')
+      .opens()
+      .fillsAllBut(2),
+  );
   await tap('home-daily');
   expect(isShown('board-warning')).toBe(false);
   await wait(MINUTE);
   expect(element('board-warning')).toHaveTextContent('Day ends in 15 min');
 
   await sleepUntil('2027-01-11T00:05Z');
+  expect(element('board-warning')).toHaveTextContent('The day has ended');
+  expect(device.announcements).toContain('The day has ended');
   await solve(dailyPuzzle('2027-01-10'));
-  expect(element('result-verdict')).toHaveTextContent(/The day ended before you finished/);
-  await tap('result-continue');
-  expect(element('day-2027-01-10')).toHaveAccessibleName(/Completed late/);
-  expect(element('day-2027-01-11')).toHaveAccessibleName(/Today/);
+  expect(element('result-verdict')).toHaveTextContent(
+    /Your 5-day streak has ended.*The day ended before you finished.*Best streak: 9 days/,
+  );
+
+  await tap('result-today');
+  expect(board()).toBe(dailyPuzzle('2027-01-11').givens);
+  expect([isShown('result-sheet'), isShown('board-warning')]).toEqual([false, false]);
+  await tap('back');
+  expect(element('week-2027-01-10')).toHaveAccessibleName(/Completed late/);
 });
 
 test('a flight from Tokyo to Honolulu is noticed on waking, and the streak stays 5', async () => {
@@ -145,4 +160,55 @@ test('a completed date can be viewed, and replayed without changing a record', a
   await solve(puzzle);
   expect(element('result-verdict')).toHaveTextContent(/a replay changes nothing/);
   expect(device.disk.texts).toEqual(stored);
+});
+
+test('a replay is labelled, and reopens as it was left', async () => {
+  const { solution } = dailyPuzzle('2027-01-06');
+  await launch(taughtPlayer().solves());
+  await tap('home-daily');
+  expect(isShown('board-replaying')).toBe(false);
+  await tap('board-replay');
+  const [cell] = emptyCells();
+  await enter(cell, solution[cell]);
+  const left = board();
+
+  await relaunch();
+  await tap('home-daily');
+  expect(board()).toBe(left);
+  expect(element('board-replaying')).toHaveTextContent('Replay');
+});
+
+test('a day of Home’s week opens its board, with its year if that is past, and a look leaves it missed', async () => {
+  await launch(taughtPlayer());
+  await tap('week-2026-12-31');
+  expect(board()).toBe(dailyPuzzle('2026-12-31').givens);
+  expect(screen.getByRole('heading')).toHaveTextContent('31 December 2026');
+  expect(isShown('board-warning')).toBe(false);
+
+  await wait(2000);
+  await tap('back', 'home-daily');
+  await wait(2000);
+  await tap('back');
+  expect(element('week-2026-12-31')).toHaveAccessibleName(/Missed/);
+  expect(element('home-daily')).toHaveTextContent(/Play/);
+});
+
+test.each([
+  ['Today', (player) => player],
+  ['In progress, Today', (player) => player.opens().fillsAllBut(9)],
+  ['Completed, Today', (player) => player.solves()],
+])('today has its ring in the Calendar when it reads “%s”', async (words, play) => {
+  await launch(play(taughtPlayer()));
+  await tap('home-calendar');
+  expect(element('day-2027-01-06')).toHaveAccessibleName(`Wednesday 6 January, ${words}`);
+  expect(element('day-2027-01-06')).toContainElement(element('today-ring'));
+});
+
+test('the badge of an old month leads the strip on the day that it is earned', async () => {
+  const player = taughtPlayer({ at: '2027-01-01T12:00Z' });
+  const [last, ...others] = ['2025-02', '2026-11', '2026-04'].flatMap(datesOfMonth);
+  for (const date of others) player.solvesQuickly(date);
+  await launch(player.at('2027-01-06T11:00Z').solvesQuickly(last));
+  await tap('home-calendar');
+  expect(element('badge-strip')).toHaveTextContent(/February 2025New.*November 2026.*April 2026/);
 });

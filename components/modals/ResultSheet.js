@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
+import { useTheme } from '../../contexts/ThemeContext.js';
 import { neededSteps } from '../../engine/walkthrough.js';
 import useAnnouncement from '../../hooks/useAnnouncement.js';
 import useDelay from '../../hooks/useDelay.js';
+import ContinueButton from '../board/ContinueButton.js';
 import { FLOURISH_MS } from '../board/Flourish.js';
 import Button from '../Button.js';
 import KeyStep from '../figure/KeyStep.js';
@@ -47,7 +49,8 @@ const StepButtons = ({ technique, onBack }) => {
  */
 export const Result = ({ session, isFresh, onClose }) => {
   const { t } = useLocale();
-  const { puzzle, outcome } = session;
+  const { isLargeText } = useTheme();
+  const { game, puzzle, outcome } = session;
   const steps = useMemo(() => neededSteps(puzzle), [puzzle]);
   const [step, setStep] = useState(null);
   const [hasShownStep, setHasShownStep] = useState(false);
@@ -71,16 +74,24 @@ export const Result = ({ session, isFresh, onClose }) => {
     );
   }
 
+  // Large buttons would fill the sheet, so there all but the way on scroll with the rest.
+  const footer = isLargeText ? (
+    <ContinueButton testID="result-continue" game={game} />
+  ) : (
+    <ResultButtons session={session} hasContinue />
+  );
+
   return (
     <Sheet
       testID="result-sheet"
       title={t(outcome.verdict === 'replay' ? 'result.replayTitle' : 'result.title')}
       onClose={onClose}
-      footer={<ResultButtons session={session} />}
+      footer={footer}
     >
       <Verdict session={session} />
       <Headline session={session} isFresh={isFresh && !hasShownStep} />
       <Awards session={session} />
+      {isLargeText && <ResultButtons session={session} />}
       <StepList steps={steps} onShow={setStep} />
       <Footnotes session={session} />
     </Sheet>

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { Animated, View } from 'react-native';
+import { useToday } from '../../contexts/ClockContext.js';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useSaved } from '../../contexts/ProgressContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
@@ -17,8 +18,9 @@ const GROW_MS = 700;
 const SWELL = { inputRange: [0, 0.3, 0.55, 1], outputRange: [1, 1, 1.25, 1] };
 
 /** A fresh streak swells, and turns over from yesterday's count on the way. */
-const Streak = ({ streak, isFresh }) => {
+const Streak = ({ date, streak, isFresh }) => {
   const { t } = useLocale();
+  const today = useToday();
   const scale = useAnimation(isFresh, GROW_MS).interpolate(SWELL);
   const hasTurned = useDelay(GROW_MS * 0.45) || !isFresh;
 
@@ -27,7 +29,7 @@ const Streak = ({ streak, isFresh }) => {
       <Animated.View style={{ transform: [{ scale }] }}>
         <StreakCount testID="result-streak" count={hasTurned ? streak : streak - 1} />
       </Animated.View>
-      {!isMilestone(streak) && (
+      {date === today && !isMilestone(streak) && (
         <Label testID="result-goal" variant="value" tone="streak" isCentered>
           {t('result.nextGoal', { days: nextMilestone(streak) })}
         </Label>
@@ -44,8 +46,8 @@ const Time = ({ session: { game, puzzle, outcome } }) => {
     () => estimateOf({ log, dailies }, game.ref, puzzle),
     [log, dailies, game.ref, puzzle],
   );
-  const saved = minutesSaved(estimate, outcome.timeMs);
-  const comparison = saved > 0 ? 'result.faster' : 'result.slower';
+  const gain = minutesSaved(estimate, outcome.timeMs);
+  const comparison = gain > 0 ? 'result.faster' : 'result.slower';
 
   return (
     <View accessible>
@@ -55,8 +57,8 @@ const Time = ({ session: { game, puzzle, outcome } }) => {
       <Label testID="result-estimate" variant="small" tone="muted" isCentered>
         {t('result.estimate', { time: duration(estimate.minutes) })}
       </Label>
-      <Label testID="result-pace" variant="value" tone={saved < 0 ? 'muted' : 'done'} isCentered>
-        {saved ? t(comparison, { time: duration(Math.abs(saved)) }) : t('result.onPace')}
+      <Label testID="result-pace" variant="value" tone={gain < 0 ? 'muted' : 'done'} isCentered>
+        {gain ? t(comparison, { time: duration(Math.abs(gain)) }) : t('result.onPace')}
       </Label>
     </View>
   );
@@ -75,7 +77,7 @@ const Headline = ({ session, isFresh }) => {
       <View style={[styles.figures, !isLargeText && styles.row]}>
         {streak > 0 && (
           <View style={half}>
-            <Streak streak={streak} isFresh={isFresh} />
+            <Streak date={session.game.ref} streak={streak} isFresh={isFresh} />
           </View>
         )}
         <View style={half}>

@@ -29,7 +29,7 @@ const shareLine = ({ game, puzzle, outcome }, { t, dayAndMonth }) =>
     .join(' · ');
 
 /** Share and the way on. After an earlier date, today's board leads if it is still to solve. */
-const ResultButtons = ({ session }) => {
+const ResultButtons = ({ session, hasContinue }) => {
   const locale = useLocale();
   const { t } = locale;
   const today = useToday();
@@ -76,12 +76,14 @@ const ResultButtons = ({ session }) => {
             style={styles.button}
           />
         )}
-        <ContinueButton
-          testID="result-continue"
-          game={game}
-          isPrimary={!offersToday}
-          style={styles.button}
-        />
+        {hasContinue && (
+          <ContinueButton
+            testID="result-continue"
+            game={game}
+            isPrimary={!offersToday}
+            style={styles.button}
+          />
+        )}
       </Row>
     </View>
   );

@@ -6,14 +6,14 @@ import { useSaved } from '../../contexts/ProgressContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { DIFFICULTIES, difficultyOf } from '../../games/daily/difficulty.js';
 import { dailyPuzzle } from '../../games/daily/schedule.js';
-import { estimateOf } from '../../games/stats/pace.js';
+import { estimateOf, paceJobs } from '../../games/stats/pace.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
 import { RADIUS, SPACE } from '../../theme/spacing.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
 import Touchable from '../Touchable.js';
 
-/** The estimate runs the solver, so it waits until Home has been drawn. */
+/** The solver runs once Home is drawn, and one board to a timer, so that a tap can come between. */
 const Estimate = ({ date }) => {
   const { t, duration } = useLocale();
   const log = useSaved('log');
@@ -21,10 +21,10 @@ const Estimate = ({ date }) => {
   const [estimate, setEstimate] = useState(null);
 
   useEffect(() => {
-    const timer = setTimeout(() =>
-      setEstimate(estimateOf({ log, dailies }, date, dailyPuzzle(date))),
-    );
-    return () => clearTimeout(timer);
+    const saved = { log, dailies };
+    const show = () => setEstimate(estimateOf(saved, date, dailyPuzzle(date)));
+    const timers = [...paceJobs(saved, date), show].map((job) => setTimeout(job));
+    return () => timers.forEach(clearTimeout);
   }, [log, dailies, date]);
 
   if (!estimate) return null;

@@ -48,6 +48,10 @@ const paceSetters = (saved, ref) => {
     .slice(-MOST_SOLVES);
 };
 
+/** A job for each solver run behind the pace. Run one at a time, they leave `estimateOf` quick. */
+export const paceJobs = (saved, ref) =>
+  paceSetters(saved, ref).map((solve) => () => typicalMs(puzzleOf(solve.ref, saved)));
+
 /** `{ minutes, isOwnPace }` for the board `puzzle`, which `ref` names. */
 export const estimateOf = (saved, ref, puzzle) => {
   const solves = paceSetters(saved, ref);

@@ -2,7 +2,7 @@ import * as engine from '../../../engine/estimate.js';
 import { datesEndingOn } from '../../../utils/dates.js';
 import { Player } from '../../__tests__/support/player.js';
 import { puzzleOf } from '../../modes.js';
-import { estimateOf, minutesSaved } from '../pace.js';
+import { estimateOf, minutesSaved, paceJobs } from '../pace.js';
 
 const SUNDAY = '2027-01-03';
 
@@ -62,10 +62,12 @@ test('a solved board keeps the estimate that it was played against', () => {
   expect(estimate(player.saved)).toEqual(atPace(2));
 });
 
-test('a long history costs eight runs of the solver, and a second look none', () => {
+test('however long the history, the solver runs once on each of seven solves and on the board', () => {
   const player = new Player();
   for (const date of datesEndingOn('2026-06-30', 100)) player.solvesQuickly(date);
   const runs = jest.spyOn(engine, 'typicalSeconds');
+  for (const job of paceJobs(player.saved, '2026-07-01')) job();
+  expect(runs).toHaveBeenCalledTimes(7);
   estimate(player.saved, '2026-07-01');
   estimate(player.saved, '2026-07-01');
   expect(runs).toHaveBeenCalledTimes(8);

@@ -58,6 +58,7 @@ const Cells = ({ cellSize, onSelect }) => {
         board={game.cells}
         selected={selected}
         highlighted={highlighted}
+        struckCells={highlighted ? undefined : session.event?.struckCells}
         cellSize={cellSize}
       />
       {CELLS.map(renderCell)}

@@ -15,7 +15,9 @@ import Label from '../Label.js';
 import Row from '../Row.js';
 import Touchable from '../Touchable.js';
 
-const ROOMY_HEIGHT = 240;
+// The panel's height from which its words, and then its spacing too, are full size.
+const FULL_TEXT_HEIGHT = 200;
+const ROOMY_HEIGHT = 260;
 const ARROW_SIZE = 22;
 
 /** A technique's name opens its lesson. */
@@ -85,7 +87,7 @@ const HintPanel = ({ hint, play, height }) => {
   useAnnouncement(`${title}. ${sentences}`);
 
   const isTight = height < ROOMY_HEIGHT;
-  const variant = isTight ? 'small' : 'body';
+  const variant = height < FULL_TEXT_HEIGHT ? 'small' : 'body';
   const words = (
     <Label testID="hint-text" variant={variant}>
       {sentences}

@@ -6,13 +6,12 @@ import { themedStyles } from '../../hooks/themedStyles.js';
 import { rectangleOver } from './layout.js';
 
 /** A few rectangles under the cells, so that a new selection need not render each cell it tints. */
-const Shading = ({ board, selected, highlighted, cellSize }) => {
+const Shading = ({ board, selected, highlighted, struckCells, cellSize }) => {
   const styles = useStyles();
-  return shadingOf(board, { selected, highlighted }, useSaved('settings')).map(
-    ({ shade, cells }, layer) => (
-      <View key={layer} testID="tint" style={[styles[shade], rectangleOver(cells, cellSize)]} />
-    ),
-  );
+  const tints = shadingOf(board, { selected, highlighted, struckCells }, useSaved('settings'));
+  return tints.map(({ shade, cells }, layer) => (
+    <View key={layer} testID="tint" style={[styles[shade], rectangleOver(cells, cellSize)]} />
+  ));
 };
 
 const useStyles = themedStyles((colors) => {

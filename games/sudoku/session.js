@@ -13,6 +13,7 @@
 //     cell, digit  where and what, if the move was about one cell
 //     units        those that a digit completed
 //     count        how many candidates a hint struck
+//     struckCells  where it struck them
 //   outcome      once solved, what the result sheet tells (../progress/endings.js); else null
 import { bitOf, digitAt } from '../../engine/candidates.js';
 import { findHint, struckAfter } from '../../engine/hints.js';
@@ -144,11 +145,16 @@ const turnHint = (session, pages) => ({
   ...turnToPage(session.game, session.hint, session.hint.page + pages),
 });
 
+/** The old selection goes, so that the eye falls on what was struck. */
 const keepHint = (session) => {
   const { game, puzzle, hint } = session;
   const patterns = patternsShown(hint);
-  return afterMove(session, strikeOut(game, puzzle, struckAfter(game.struck, patterns)), 'strike', {
-    count: patterns.flatMap(({ eliminations }) => eliminations).length,
+  if (!patterns.length) return session;
+  const eliminations = patterns.flatMap((pattern) => pattern.eliminations);
+  const struck = strikeOut(game, puzzle, struckAfter(game.struck, patterns));
+  return afterMove({ ...session, ...NO_SELECTION }, struck, 'strike', {
+    count: eliminations.length,
+    struckCells: [...new Set(eliminations.map(({ cell }) => cell))],
   });
 };
 

@@ -10,7 +10,7 @@ export const highlightedDigit = ({ litDigit, chosenDigit }, { highlight, digitFi
  * The tints under the digits, bottom first. Each is `{ shade, cells }`: the name of a theme colour,
  * and one unit or one cell, so always a rectangle.
  */
-export const shadingOf = (board, { selected, highlighted }, settings) => {
+export const shadingOf = (board, { selected, highlighted, struckCells = [] }, settings) => {
   const chosen = selected === null ? [] : [selected];
   const peerUnits = settings.highlight ? chosen.flatMap((cell) => UNITS_OF[cell]) : [];
   const guide = settings.guide ? guidedUnit(board) : null;
@@ -19,7 +19,7 @@ export const shadingOf = (board, { selected, highlighted }, settings) => {
   return [
     ...peerUnits.map((unit) => ({ shade: 'peer', cells: UNITS[unit] })),
     ...(guide === null ? [] : [{ shade: 'guide', cells: UNITS[guide] }]),
-    ...alike.map((cell) => ({ shade: 'sameDigit', cells: [cell] })),
+    ...[...alike, ...struckCells].map((cell) => ({ shade: 'sameDigit', cells: [cell] })),
     ...chosen.map((cell) => ({ shade: 'selected', cells: [cell] })),
   ];
 };

@@ -30,8 +30,16 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     test('on the last digit still leads to the result sheet', async () => {
       const { cell, answer } = await open(taughtPlayer().opens().fillsAllBut(1), 'home-daily');
       await phone.tap(`cell-${cell}`);
-      await drum(gapMs, `key-${answer}`, 'board-replay');
+      await drum(gapMs, `key-${answer}`, 'board-solved');
       expect(phone.shows('result-sheet')).toBe(true);
+    });
+
+    test('on the digit that fails a level leaves the failure sheet up', async () => {
+      const player = taughtPlayer().opens('p1-l1').errs(2);
+      const { cell } = await open(player, 'home-continue');
+      await phone.tap(`cell-${cell}`);
+      await drum(gapMs, `key-${player.wrongDigitsAt(cell)[0]}`, 'failure-restart');
+      expect(phone.shows('failure-sheet')).toBe(true);
     });
 
     test('on Give up leaves the question unanswered', async () => {

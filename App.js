@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
@@ -9,17 +8,17 @@ import Shell from './components/Shell.js';
 import AppProviders from './contexts/AppProviders.js';
 import useOpenedStore from './hooks/useOpenedStore.js';
 import Navigator from './navigation/Navigator.js';
-import { FONT_FILES } from './theme/fonts.js';
+import { useAreFontsReady } from './theme/fonts';
 
 // Shell hides it, once there is a whole screen in the player's theme to show.
 SplashScreen.preventAutoHideAsync();
 
 const App = () => {
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const areFontsReady = useAreFontsReady();
   const store = useOpenedStore();
   // A browser's address would lead straight back to the screen that crashed.
   const [hasCrashed, setHasCrashed] = useState(false);
-  if (!store || !(areFontsLoaded || fontError)) return null;
+  if (!store || !areFontsReady) return null;
 
   const inApp = (content) => (
     <AppProviders store={store}>

@@ -6,7 +6,19 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="manifest.json" />
     <link rel="apple-touch-icon" href="icons/192.png" />
+    <link rel="preload" href="fonts/Inter_400Regular.woff2" as="font" crossorigin />
+    <link rel="preload" href="fonts/Inter_700Bold.woff2" as="font" crossorigin />
     <style>
+      @font-face {
+        font-family: Inter_400Regular;
+        src: url(fonts/Inter_400Regular.woff2);
+        font-display: block;
+      }
+      @font-face {
+        font-family: Inter_700Bold;
+        src: url(fonts/Inter_700Bold.woff2);
+        font-display: block;
+      }
       html,
       body,
       #root {

@@ -1,13 +1,16 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import createIconSet from '@expo/vector-icons/createIconSet';
+import { useFonts } from 'expo-font';
 import ICON_FONT from '../assets/icons/font.ttf';
-import GLYPHS from '../assets/icons/glyphs.json' with { type: 'json' };
 import { BOLD, REGULAR } from './type.js';
 
+/** The Material Community icons that the app uses. scripts/assets/iconFont.js picks them. */
 export const ICON_FAMILY = 'sudoku-icons';
 
-/** The Material Community icons that the app uses. scripts/assets/iconFont.js picks them. */
-export const IconSet = createIconSet(GLYPHS, ICON_FAMILY, ICON_FONT);
+const FILES = { [REGULAR]: Inter_400Regular, [BOLD]: Inter_700Bold, [ICON_FAMILY]: ICON_FONT };
 
-export const FONT_FILES = { [REGULAR]: Inter_400Regular, [BOLD]: Inter_700Bold, ...IconSet.font };
+/** Also true once they have failed to load, since the system's font will do. */
+export const useAreFontsReady = () => {
+  const [areLoaded, error] = useFonts(FILES);
+  return areLoaded || Boolean(error);
+};

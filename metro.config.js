@@ -1,5 +1,5 @@
 import { getDefaultConfig } from 'expo/metro-config.js';
-import { withServiceWorker } from './scripts/serviceWorker.js';
+import { finishingWebExports } from './scripts/webExport.js';
 
 const config = getDefaultConfig(process.cwd());
 
@@ -8,6 +8,6 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-config.serializer.customSerializer = withServiceWorker(config.serializer.customSerializer);
+config.serializer.customSerializer = finishingWebExports(config.serializer.customSerializer);
 
 export default config;

@@ -2,10 +2,12 @@ import { once } from 'node:events';
 import { cpSync, readFileSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { expect } from '@playwright/test';
 import sirv from 'sirv';
 import { dailyPuzzle } from '../games/daily/schedule.js';
 import { LANGUAGES } from '../locales/languages.js';
+import { sum } from '../utils/collections.js';
 import { appOn, test as base, taughtPlayer } from './support/app.js';
 
 // The host itself goes down or changes release, since a page's routes miss a service worker's requests.
@@ -194,5 +196,32 @@ test.describe('before the app is stored', () => {
     await app.tap('home-settings', 'settings-language', 'language-de', 'load-play-on', 'back');
     await expect(app.element('home-daily')).toBeVisible();
     await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
+  });
+
+  test('a screen that fails to load can be left, or tried again', async ({ app, page, host }) => {
+    host.refuses = (path) => path.includes('/laterScreens-');
+    await app.launch();
+    await app.tap('home-daily');
+    await expect(page.getByText('This screen could not be loaded')).toBeVisible();
+    await app.tap('back', 'home-daily');
+    await app.element('load-retry').waitFor();
+    host.refuses = nothing;
+    await app.tap('load-retry');
+    await expect.poll(app.board).toBe(dailyPuzzle('2027-01-06').givens);
+  });
+
+  test('Home needs under 500 kB of gzipped script, in a language with long texts', async ({
+    app,
+    page,
+    host,
+  }) => {
+    const isForHome = (path) => /\/(index|ru)-\w+\.js$/.test(path);
+    host.refuses = (path) => path.endsWith('.js') && !isForHome(path);
+    await app.launch({ player: taughtPlayer({ language: 'ru' }) });
+    await expect(page.locator('html')).toHaveAttribute('lang', 'ru');
+
+    const scripts = readdirSync('dist', { recursive: true }).filter(isForHome);
+    const sizes = scripts.map((name) => gzipSync(readFileSync(join('dist', name))).length);
+    expect(sum(sizes)).toBeLessThan(500_000);
   });
 });

@@ -6,24 +6,24 @@ import { useLocale } from '../contexts/LocaleContext.js';
 import { FrozenGames } from '../contexts/ProgressContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import useReducedMotion from '../hooks/useReducedMotion.js';
+import HomeScreen from '../screens/HomeScreen.js';
 import { prepareForOffline } from '../services/offline';
 import AddressedBoard from './AddressedBoard.js';
+import LaterScreen, { fetchLaterScreens } from './LaterScreen.js';
 import { LINKING } from './linking.js';
 
 const Stack = createNativeStackNavigator();
 
-// Required when first shown, so that start-up runs only the code of Home.
-const SCREENS = {
-  Home: () => require('../screens/HomeScreen.js').default,
-  Calendar: () => require('../screens/CalendarScreen.js').default,
-  Campaign: () => require('../screens/CampaignScreen.js').default,
-  Endless: () => require('../screens/EndlessScreen.js').default,
-  Board: () => require('../screens/BoardScreen.js').default,
-  Lesson: () => require('../screens/LessonScreen.js').default,
-  Stats: () => require('../screens/StatsScreen.js').default,
-  Premium: () => require('../screens/PremiumScreen.js').default,
-  Settings: () => require('../screens/SettingsScreen.js').default,
-};
+const LATER_SCREENS = [
+  'Calendar',
+  'Campaign',
+  'Endless',
+  'Board',
+  'Lesson',
+  'Stats',
+  'Premium',
+  'Settings',
+];
 
 // A finger that slides over the grid, or turns a lesson's card, must not leave the screen.
 const WITHOUT_BACK_SWIPE = ['Board', 'Lesson'];
@@ -42,6 +42,11 @@ const screenLayout = ({ route, navigation, children }) => (
     </FrozenWhenCovered>
   </ArrivalProvider>
 );
+
+const fetchTheRest = () => {
+  fetchLaterScreens();
+  prepareForOffline();
+};
 
 const AT_HOME = { routes: [{ name: 'Home' }] };
 
@@ -63,7 +68,7 @@ const Navigator = ({ startsAtHome }) => {
     <NavigationContainer
       linking={LINKING}
       initialState={startsAtHome ? AT_HOME : undefined}
-      onReady={prepareForOffline}
+      onReady={fetchTheRest}
       theme={theme}
       direction={direction}
       documentTitle={{ formatter: () => t('appName') }}
@@ -72,11 +77,12 @@ const Navigator = ({ startsAtHome }) => {
         screenLayout={screenLayout}
         screenOptions={{ headerShown: false, animation }}
       >
-        {Object.entries(SCREENS).map(([name, load]) => (
+        <Stack.Screen name="Home" component={HomeScreen} />
+        {LATER_SCREENS.map((name) => (
           <Stack.Screen
             key={name}
             name={name}
-            getComponent={load}
+            component={LaterScreen}
             options={{ gestureEnabled: !WITHOUT_BACK_SWIPE.includes(name) }}
           />
         ))}

@@ -9,3 +9,7 @@ export const parseJson = (text) => {
 
 /** Whether two values would be stored as the same JSON. */
 export const isSameData = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+/** Whether a parsed value is an object with keys: not null, and not a list. */
+export const isTable = (value) =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);

@@ -6,7 +6,7 @@
 import { additions, mergeProgress } from '../../games/progress/merge.js';
 import { NOTHING_SAVED } from '../../games/progress/saved.js';
 import { keyedBy } from '../../utils/collections.js';
-import { parseJson } from '../../utils/json.js';
+import { isTable, parseJson } from '../../utils/json.js';
 import { changedKeys, fromRecords, keyOf, parseKey, recordAt } from '../storage/format.js';
 
 const APP = 'sudoku-logic';
@@ -29,8 +29,6 @@ const toText = (saved, now) =>
       recordAt(saved, key),
     ),
   });
-
-const isTable = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const fitsInStore = ([key, record]) =>
   parseKey(key) && JSON.stringify(record).length <= MAX_RECORD_LENGTH;

@@ -2,6 +2,7 @@
 // A Write is `[key, text]`, or `[key, null]` to remove the key.
 import { safeParse } from 'valibot';
 import { NOTHING_SAVED } from '../../games/progress/saved.js';
+import { gameAt } from './gameSchema.js';
 import * as schemas from './schemas.js';
 
 // The Format of each part of the saved progress:
@@ -11,7 +12,7 @@ import * as schemas from './schemas.js';
 //   toStored  turns a value into data, where the two differ
 export const PARTS = {
   settings: { upgrades: [], schema: schemas.settings },
-  games: { upgrades: [], schemaAt: schemas.gameAt },
+  games: { upgrades: [], schemaAt: gameAt },
   dailies: { upgrades: [], schemaAt: schemas.dailiesOf },
   streak: { upgrades: [], schema: schemas.streak },
   badges: { upgrades: [], schema: schemas.badges },
@@ -32,12 +33,17 @@ export const ASIDE_PREFIX = `${KEY_PREFIX}aside/`;
 
 export const keyOf = (part, id) => (id ? `${KEY_PREFIX}${part}/${id}` : KEY_PREFIX + part);
 
+const KEY_PATTERN = new RegExp(
+  `^${KEY_PREFIX}(${Object.keys(PARTS).join('|')})(?:/([\\da-z-]+))?$`,
+);
+
 /** `{ part, id }`, or null for a key that holds no part of the saved progress. */
 export const parseKey = (key) => {
-  const [part, id] = key.slice(KEY_PREFIX.length).split('/');
-  const isOurs = Object.hasOwn(PARTS, part) && keyOf(part, id) === key;
-  return isOurs && Boolean(id) === Boolean(PARTS[part].schemaAt) ? { part, id } : null;
+  const [, part, id] = KEY_PATTERN.exec(key) ?? [];
+  return part && Boolean(id) === Boolean(PARTS[part].schemaAt) ? { part, id } : null;
 };
+
+export const isLogKey = (key) => key.startsWith(`${KEY_PREFIX}log/`);
 
 const versionOf = ({ upgrades }) => upgrades.length + 1;
 
@@ -120,11 +126,12 @@ export const writeOf = (saved, key) => {
 /** Values never change in place, so comparing them by identity is enough. */
 export const changedKeys = (before, after) =>
   Object.keys(PARTS).flatMap((part) => {
-    if (before[part] === after[part]) return [];
+    const [old, next] = [before[part], after[part]];
+    if (old === next) return [];
     if (!PARTS[part].schemaAt) return [keyOf(part)];
-    return Object.keys({ ...before[part], ...after[part] })
-      .filter((id) => before[part][id] !== after[part][id])
-      .map((id) => keyOf(part, id));
+    const written = Object.keys(next).filter((id) => old[id] !== next[id]);
+    const removed = Object.keys(old).filter((id) => !(id in next));
+    return [...written, ...removed].map((id) => keyOf(part, id));
   });
 
 /** The Writes that turn one saved state into the next. */

@@ -11,13 +11,12 @@ import {
   changedKeys,
   fromRecord,
   fromRecords,
+  isLogKey,
   parseKey,
   writeOf,
 } from './format.js';
 
 const UNREADABLE = Symbol('unreadable');
-
-const isLogKey = (key) => parseKey(key).part === 'log';
 
 /** The second try goes key by key, so that one bad key does not hide the rest. */
 const readTexts = (disk, keys) =>

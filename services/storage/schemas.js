@@ -1,15 +1,16 @@
 // What each stored record may hold: its shape, and the values that could really come from play.
-// games/progress/saved.js says what the parts mean.
+// games/progress/saved.js says what the parts mean. A game's schema is in gameSchema.js.
 import * as v from 'valibot';
 import { TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { CELL_COUNT } from '../../engine/units.js';
 import { TIERS } from '../../games/campaign/packs.js';
 import { LAUNCH_DATE, isPlayableDate } from '../../games/daily/schedule.js';
-import { MODES, modeOf, puzzleOf } from '../../games/modes.js';
+import { MODES, modeOf } from '../../games/modes.js';
 import { SCORES } from '../../games/stats/profile.js';
 import { TIME_BANDS, solveCounts } from '../../games/stats/totals.js';
-import { keyedBy, range } from '../../utils/collections.js';
+import { keyedBy } from '../../utils/collections.js';
 import { monthOf } from '../../utils/dates.js';
+import { isTable } from '../../utils/json.js';
 import {
   bestTime,
   between,
@@ -21,13 +22,13 @@ import {
   fields,
   flag,
   instant,
+  isCount,
   isDate,
-  isMask,
+  isDuration,
   isMonth,
   mode,
   ordinal,
   ref,
-  tableOf,
   technique,
   textThat,
 } from './values.js';
@@ -44,116 +45,42 @@ export const settings = fields({
   seenLessons: v.array(technique),
 });
 
-const masks = v.custom(
-  (list) => Array.isArray(list) && list.length === CELL_COUNT && list.every(isMask),
-);
-const move = (kinds, value) =>
-  v.object({
-    cell: between(0, CELL_COUNT - 1),
-    kind: v.picklist(kinds),
-    before: value,
-    after: value,
-  });
-const moves = v.array(
-  v.variant('kind', [
-    move(['note', 'strike'], v.custom(isMask)),
-    move(['digit', 'erase'], between(0, 9)),
-  ]),
-);
-// With a default, a damaged history costs the player only their undo.
-const moveGroups = v.optional(v.array(moves), () => []);
+// A launch checks thousands of these, and a plain function is much faster than an object schema.
+const isDailyRecord = (record, day) =>
+  record?.status === 'completed' &&
+  typeof record.puzzleId === 'string' &&
+  isDuration(record.timeMs) &&
+  (record.mistakes === undefined || isCount(record.mistakes)) &&
+  (record.hintsUsed === undefined || isCount(record.hintsUsed)) &&
+  record.countsForStreak === (record.completedOn === day) &&
+  (record.countsForStreak || (isDate(record.completedOn) && record.completedOn > day));
 
-const game = fields({
-  id: v.string(),
-  mode,
-  ref,
-  cells: textThat((text) => /^\d{81}$/.test(text)),
-  notes: masks,
-  struck: v.optional(masks, () => Array(CELL_COUNT).fill(0)),
-  isNoting: v.optional(flag, false),
-  lastHint: v.optional(v.nullable(fields({ key: v.string(), page: count })), null),
-  mistakes: count,
-  elapsedMs: duration,
-  history: moveGroups,
-  undone: moveGroups,
-  state: v.literal('active'),
-  startedAt: instant,
-  startedOn: date,
-  playedAt: instant,
-  notesUsed: count,
-  hintsUsed: count,
-});
-
-const CELLS = range(CELL_COUNT);
-
-const isUnfinishedPlayOf = ({ cells, history, undone }, puzzle) => {
-  const isOpen = (cell) => puzzle.givens[cell] === '0';
-  return (
-    CELLS.every((cell) => isOpen(cell) || cells[cell] === puzzle.givens[cell]) &&
-    [...history, ...undone].flat().every(({ cell }) => isOpen(cell)) &&
-    // Reading `solution` runs the solver, so only a full board is compared with it.
-    (cells.includes('0') || cells !== puzzle.solution)
-  );
-};
-
-// An endless ref names another board in each run. These runs meet every board of any depth.
-const RUNS = range(60).map((runsStarted) => ({ endless: { runsStarted } }));
-
-export const gameAt = (id) =>
-  v.pipe(
-    game,
-    v.check(
-      (found) =>
-        found.ref === id &&
-        found.mode === modeOf(id) &&
-        RUNS.some((run) => isUnfinishedPlayOf(found, puzzleOf(id, run))),
-    ),
-  );
-
-const dailyRecords = tableOf(
-  date,
-  fields({
-    puzzleId: v.string(),
-    status: v.literal('completed'),
-    completedOn: date,
-    timeMs: duration,
-    countsForStreak: flag,
-    mistakes: v.optional(count),
-    hintsUsed: v.optional(count),
-  }),
-);
+const isDailyMonth = (month) => isMonth(month) && month >= monthOf(LAUNCH_DATE);
 
 export const dailiesOf = (month) =>
   v.pipe(
-    dailyRecords,
-    v.check(() => isMonth(month)),
-    checkFields((records, day) => {
-      const { completedOn, countsForStreak } = records[day];
-      return (
-        monthOf(day) === month &&
-        isPlayableDate(day, completedOn) &&
-        countsForStreak === (completedOn === day)
-      );
-    }),
+    v.custom((records) => isTable(records) && isDailyMonth(month)),
+    checkFields(
+      (records, day) => day.startsWith(month) && isDate(day) && isDailyRecord(records[day], day),
+    ),
   );
 
 export const streak = fields({ current: count, best: count, lastStreakDate: v.nullable(date) });
 
 export const badges = v.pipe(
-  v.array(
-    fields({
-      month: textThat((month) => isMonth(month) && month >= monthOf(LAUNCH_DATE)),
-      earnedAt: instant,
-    }),
-  ),
+  v.array(fields({ month: textThat(isDailyMonth), earnedAt: instant })),
   v.checkItems(
     (badge, index, all) => all.findIndex(({ month }) => month === badge.month) === index,
   ),
 );
 
-export const levels = tableOf(
-  textThat((text) => modeOf(text) === 'campaign'),
-  fields({ solved: flag, bestTimeMs: bestTime, attempts: count }),
+export const levels = v.pipe(
+  // Valibot's `record` alone would take an array for an empty table.
+  v.custom(isTable),
+  v.record(
+    textThat((text) => modeOf(text) === 'campaign'),
+    fields({ solved: flag, bestTimeMs: bestTime, attempts: count }),
+  ),
 );
 
 export const endless = v.pipe(

@@ -10,11 +10,15 @@ const MAX_COUNT = 2 ** 30;
 const MAX_MS = 2 ** 42;
 
 const isBetween = (value, low, high) => Number.isInteger(value) && value >= low && value <= high;
-export const isMask = (value) => isBetween(value, 0, 0b111111111);
+export const isCount = (value) => isBetween(value, 0, MAX_COUNT);
+export const isDuration = (value) => isBetween(value, 0, MAX_MS);
 export const isMonth = (text) => DATE_PATTERN.test(`${text}-01`);
+
+/** `Date` rolls 31 November over to 1 December. Only days after the 28th need that slower test. */
 export const isDate = (text) =>
+  typeof text === 'string' &&
   DATE_PATTERN.test(text) &&
-  (dayOfMonth(text) <= 28 || new Date(text).getUTCDate() === dayOfMonth(text));
+  (text.slice(8) <= '28' || new Date(text).getUTCDate() === dayOfMonth(text));
 
 // Unlike `v.object`, this keeps fields that it does not know, which a later release may have added.
 export const fields = v.looseObject;
@@ -22,13 +26,6 @@ export const each = (keys, schema) => fields(keyedBy(keys, () => schema));
 export const between = (low, high) => v.custom((value) => isBetween(value, low, high));
 export const textThat = (isValid) =>
   v.custom((value) => typeof value === 'string' && isValid(value));
-
-// Valibot's own `record` would take an array for an empty record.
-export const tableOf = (key, value) =>
-  v.pipe(
-    v.custom((input) => !Array.isArray(input)),
-    v.record(key, value),
-  );
 
 /** Checks each field against the others. A failure names its field, so that the rest can be kept. */
 export const checkFields = (isPossible) =>
@@ -38,11 +35,11 @@ export const checkFields = (isPossible) =>
   });
 
 export const flag = v.boolean();
-export const count = between(0, MAX_COUNT);
+export const count = v.custom(isCount);
 export const ordinal = between(1, MAX_COUNT);
-export const duration = between(0, MAX_MS);
+export const duration = v.custom(isDuration);
 export const bestTime = v.nullable(duration);
-export const date = textThat(isDate);
+export const date = v.custom(isDate);
 export const instant = textThat(
   (text) => isDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text)),
 );

@@ -1,14 +1,14 @@
 // Puts Writes on the disk so that a kill leaves all of a batch or none of it. The journal is a list
 // of Writes, stored under one key, that a launch makes before it trusts any other key.
 import { parseJson } from '../../utils/json.js';
-import { ASIDE_PREFIX, JOURNAL, JOURNAL_KEY, encode, parseKey } from './format.js';
+import { ASIDE_PREFIX, JOURNAL, JOURNAL_KEY, encode, isLogKey, parseKey } from './format.js';
 
 // Android cannot read back a value of about 2 MB.
 const MAX_JOURNAL_LENGTH = 1_800_000;
 
 /** A log month, from which the rest of a solve can be rebuilt, or the copy of a damaged record. */
 const isIrreplaceable = ([key, text]) =>
-  text !== null && (key.startsWith(ASIDE_PREFIX) || parseKey(key)?.part === 'log');
+  text !== null && (key.startsWith(ASIDE_PREFIX) || isLogKey(key));
 
 const isGameRemoval = ([key, text]) => text === null && parseKey(key)?.part === 'games';
 

@@ -57,8 +57,8 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
 
 jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: async (tag) => mockDevice.awakeTags.add(tag),
-  deactivateKeepAwake: async (tag) => mockDevice.awakeTags.delete(tag),
+  activateKeepAwakeAsync: async () => {},
+  deactivateKeepAwake: async () => {},
 }));
 
 AccessibilityInfo.announceForAccessibilityWithOptions = (text) => {

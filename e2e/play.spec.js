@@ -22,7 +22,6 @@ for (const [day, date] of Object.entries({ Saturday: '2027-01-02', Sunday: '2027
   test(`hints alone finish a ${day}, and repeat no step`, async ({ app }) => {
     await app.launch({ player: taughtPlayer(), at: `${date}T12:00Z` });
     await app.tap('home-daily');
-    await app.element('cell-0').waitFor();
     const explanations = [];
     while ((await app.board()).includes('0')) {
       await app.element('tool-hint').press('Enter');
@@ -192,7 +191,7 @@ test('a move is heard with no network, after a visit that never left Home', asyn
     };
   });
   await app.launch({ player: taughtPlayer() });
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await context.setOffline(true);
   await page.reload();
   await app.tap('home-daily', `cell-${CELL}`, `key-${puzzle.solution[CELL]}`);

@@ -26,14 +26,16 @@ export const appOn = (page, url) => {
       last = { at: Date.now(), repeats };
     }
   };
-  const board = () =>
-    page
+  const board = async () => {
+    await element('cell-0').waitFor();
+    return page
       .getByTestId(/^cell-/)
       .evaluateAll((cells) =>
         cells
           .map((cell) => cell.querySelector('[data-testid^="value-"]')?.textContent ?? 0)
           .join(''),
       );
+  };
 
   const launch = async ({ player, at = '2027-01-06T12:00Z', textScale } = {}) => {
     await page.clock.setSystemTime(at);
@@ -55,7 +57,6 @@ export const appOn = (page, url) => {
   };
 
   const solve = async ({ solution }) => {
-    await element('cell-0').waitFor();
     for (const [cell, digit] of [...(await board())].entries()) {
       if (digit !== solution[cell]) await tap(`cell-${cell}`, `key-${solution[cell]}`);
     }

@@ -153,8 +153,8 @@ test('a day of Home’s week opens its board, with its year if that is past, and
 
 test.each([
   ['Today', (player) => player],
-  ['In progress, Today', (player) => player.opens().fillsAllBut(9)],
-  ['Completed, Today', (player) => player.solves()],
+  ['In progress', (player) => player.opens().fillsAllBut(9)],
+  ['Completed', (player) => player.solves()],
 ])('today has its ring in the Calendar when it reads “%s”', async (words, play) => {
   await launch(play(taughtPlayer()));
   await tap('home-calendar');

@@ -11,8 +11,6 @@ import WeekdayName from './WeekdayName.js';
 const Day = ({ date, today, status, isInWeek, onOpen }) => {
   const { t, fullDate } = useLocale();
   const isToday = date === today;
-  const states = isToday && status !== 'today' ? [status, 'today'] : [status];
-  const words = [fullDate(date), ...states.map((state) => t(`calendar.status.${state}`))];
 
   // Not a Touchable, which would dim a future date until it could not be read.
   return (
@@ -20,7 +18,10 @@ const Day = ({ date, today, status, isInWeek, onOpen }) => {
       dims
       role="button"
       testID={`${isInWeek ? 'week' : 'day'}-${date}`}
-      aria-label={words.join(', ')}
+      aria-label={`${fullDate(date)}, ${t(`calendar.status.${status}`)}`}
+      // The web reads only the first of these two, and phones only the second.
+      aria-current={isToday ? 'date' : undefined}
+      accessibilityHint={isToday && status !== 'today' ? t('calendar.status.today') : undefined}
       disabled={!isPlayableDate(date, today)}
       onPress={() => onOpen(date)}
       style={styles.day}

@@ -1,5 +1,5 @@
 import { remembered } from '../../utils/collections.js';
-import { daysSinceEpoch } from '../../utils/dates.js';
+import { dayOfMonth, daysSinceEpoch } from '../../utils/dates.js';
 
 export const NO_STREAK = { current: 0, best: 0, lastStreakDate: null };
 
@@ -13,17 +13,20 @@ const joined = (runs) => {
   return whole;
 };
 
-const runsInMonth = remembered((records) =>
-  joined(
-    Object.keys(records)
-      .filter((date) => records[date].countsForStreak)
-      .sort()
-      .map((date) => {
-        const day = daysSinceEpoch(date);
-        return { firstDay: day, lastDay: day, lastDate: date };
-      }),
-  ),
-);
+// A launch works this out for every month played, so it parses only the dates at each run's ends.
+const runsInMonth = remembered((records) => {
+  const dates = Object.keys(records)
+    .filter((date) => records[date].countsForStreak)
+    .sort();
+  const days = dates.map(dayOfMonth);
+  const firstDates = dates.filter((_, at) => days[at - 1] !== days[at] - 1);
+  const lastDates = dates.filter((_, at) => days[at + 1] !== days[at] + 1);
+  return lastDates.map((lastDate, run) => ({
+    firstDay: daysSinceEpoch(firstDates[run]),
+    lastDay: daysSinceEpoch(lastDate),
+    lastDate,
+  }));
+});
 
 /** The runs of consecutive counted dates, oldest first. */
 const runsOf = remembered((dailies) =>

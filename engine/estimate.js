@@ -46,7 +46,7 @@ function playThrough(givens, { seeks, notices }, patternRounds) {
   const grid = gridOf(givens);
   const missing = missingDigitsOf(givens);
   const work = keyedBy(KINDS_OF_WORK, () => 0);
-  let patternsUsed = 0;
+  let roundsUsed = 0;
 
   function enter(cell, digit) {
     if (grid.digits[cell] !== 0) return;
@@ -82,9 +82,9 @@ function playThrough(givens, { seeks, notices }, patternRounds) {
       for (const { placement } of singles) enter(placement.cell, placement.digit);
       return;
     }
-    const { technique, deductions } = patternRounds[patternsUsed++];
+    const { technique, patterns } = patternRounds[roundsUsed++];
     work.patterns += grid.emptyCount * patternCostOf(technique);
-    for (const deduction of deductions) applyDeduction(grid, deduction);
+    for (const pattern of patterns) applyDeduction(grid, pattern);
     searchWholeBoard();
   }
 
@@ -104,7 +104,7 @@ export function workOf(givens) {
   // Singles run out at the same positions in whatever order they are entered, so every habit needs
   // the same harder rounds, and they are found once.
   const grid = gridOf(givens);
-  const patternRounds = solveInRounds(grid).filter(({ deductions }) => !deductions[0].placement);
+  const patternRounds = solveInRounds(grid).filter(({ patterns }) => patterns.length > 0);
   if (grid.emptyCount > 0) throw new Error('The ladder cannot solve this board.');
   const plays = HABITS.map((habit) => playThrough(givens, habit, patternRounds));
   return keyedBy(KINDS_OF_WORK, (kind) => sum(plays.map((work) => work[kind])) / plays.length);

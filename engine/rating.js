@@ -20,9 +20,9 @@ const SCALES = {
 /** How much searching a solve takes. A round costs more with many empty cells and few moves. */
 function effortOf(rounds) {
   let effort = 0;
-  for (const { technique, deductions, emptyCount } of rounds) {
-    const length = technique === 'xyChain' ? deductions[0].cells.length : 1;
-    effort += (SCALES[technique].cost * length * emptyCount) / deductions.length;
+  for (const { technique, emptyCount, moveCount, patterns } of rounds) {
+    const length = technique === 'xyChain' ? patterns[0].cells.length : 1;
+    effort += (SCALES[technique].cost * length * emptyCount) / moveCount;
   }
   return effort;
 }

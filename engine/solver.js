@@ -26,7 +26,13 @@ import { rankOf, TECHNIQUE_IDS } from './ladder.js';
 import { coloring } from './techniques/coloring.js';
 import { swordfish, xWing } from './techniques/fish.js';
 import { lockedCandidates } from './techniques/lockedCandidates.js';
-import { hiddenSingle, nakedSingle } from './techniques/singles.js';
+import {
+  hiddenSingle,
+  nakedSingle,
+  placeRound,
+  visitHiddenSingles,
+  visitNakedSingles,
+} from './techniques/singles.js';
 import { hiddenPairs, hiddenTriples, nakedPairs, nakedTriples } from './techniques/subsets.js';
 import { xyChain } from './techniques/xyChain.js';
 
@@ -44,11 +50,11 @@ const TECHNIQUES = {
   xyChain,
 };
 const FINDERS = TECHNIQUE_IDS.map((id) => TECHNIQUES[id].find);
-const TOP_OF_LADDER = TECHNIQUE_IDS[TECHNIQUE_IDS.length - 1];
+const FIRST_PATTERN_RANK = rankOf('hiddenSingle') + 1;
+const NO_DEDUCTIONS = [];
 
-/** All the deductions of the easiest technique that has any, trying none above `limit`. */
-export function easiestDeductions(grid, limit = TOP_OF_LADDER) {
-  for (let rank = 0; rank < FINDERS.length; rank++) {
+function easiestFrom(firstRank, grid, limit) {
+  for (let rank = firstRank; rank < FINDERS.length; rank++) {
     const deductions = FINDERS[rank](grid);
     if (deductions.length > 0) return deductions;
     if (TECHNIQUE_IDS[rank] === limit) break;
@@ -56,21 +62,49 @@ export function easiestDeductions(grid, limit = TOP_OF_LADDER) {
   return [];
 }
 
+/** All the deductions of the easiest technique that has any, trying none above `limit`. */
+export const easiestDeductions = (grid, limit) => easiestFrom(0, grid, limit);
+
 export const recheck = (grid, deduction) =>
   TECHNIQUES[deduction.technique].recheck(grid, deduction);
+
+/** Singles are most of every solve, so they are placed without making a Deduction for each. */
+function singlesRound(grid, technique, visitSingles) {
+  const { emptyCount } = grid;
+  const moveCount = placeRound(grid, visitSingles);
+  return moveCount > 0 ? { technique, emptyCount, moveCount, patterns: NO_DEDUCTIONS } : null;
+}
+
+function patternRound(grid, limit) {
+  const patterns = easiestFrom(FIRST_PATTERN_RANK, grid, limit);
+  if (patterns.length === 0) return null;
+  for (const pattern of patterns) applyDeduction(grid, pattern);
+  const [{ technique }] = patterns;
+  return { technique, emptyCount: grid.emptyCount, moveCount: patterns.length, patterns };
+}
+
+function playRound(grid, limit) {
+  const naked = singlesRound(grid, 'nakedSingle', visitNakedSingles);
+  if (naked || limit === 'nakedSingle') return naked;
+  const hidden = singlesRound(grid, 'hiddenSingle', visitHiddenSingles);
+  if (hidden || limit === 'hiddenSingle') return hidden;
+  return patternRound(grid, limit);
+}
 
 /**
  * Takes the grid as far as logic up to `limit` goes, and returns the rounds that it took. A round
  * makes all the easiest deductions at once, so the order in which they are found changes nothing.
- * Each is { technique, deductions, emptyCount }, with the cells that were empty before it.
+ *   technique   the one that it used
+ *   emptyCount  how many cells were empty before it
+ *   moveCount   how many deductions it made
+ *   patterns    those Deductions, unless they were singles
  */
 export function solveInRounds(grid, limit) {
   const rounds = [];
   while (grid.emptyCount > 0) {
-    const deductions = easiestDeductions(grid, limit);
-    if (deductions.length === 0) break;
-    rounds.push({ technique: deductions[0].technique, deductions, emptyCount: grid.emptyCount });
-    for (let index = 0; index < deductions.length; index++) applyDeduction(grid, deductions[index]);
+    const round = playRound(grid, limit);
+    if (round === null) break;
+    rounds.push(round);
   }
   return rounds;
 }

@@ -1,7 +1,7 @@
 import { gradeBoard } from '../grading.js';
-import { gridOf } from '../grid.js';
+import { applyDeduction, gridOf } from '../grid.js';
 import { RATING_BANDS, TECHNIQUE_IDS } from '../ladder.js';
-import { solveInRounds } from '../solver.js';
+import { easiestDeductions, solveInRounds } from '../solver.js';
 import { CELLS } from '../units.js';
 import {
   anyBoard,
@@ -33,9 +33,25 @@ test.each([
   expect(gradeBoard(givens).grade).toBe(grade);
 });
 
+function deductionsByRound(grid) {
+  const deductions = easiestDeductions(grid);
+  for (const deduction of deductions) applyDeduction(grid, deduction);
+  return deductions.length === 0 ? [] : [deductions, ...deductionsByRound(grid)];
+}
+
+test('each round of a solve makes exactly the easiest deductions', () => {
+  holdsFor(200, anyBoard, ({ givens }) => {
+    const [grid, twin] = [gridOf(givens), gridOf(givens)];
+    expect(solveInRounds(grid).map(({ technique, moveCount }) => [technique, moveCount])).toEqual(
+      deductionsByRound(twin).map((deductions) => [deductions[0].technique, deductions.length]),
+    );
+    expect(grid.digits).toEqual(twin.digits);
+  });
+});
+
 test("no step removes the solution's digit or places another", () => {
   holdsFor(200, anyBoard, ({ givens, solution }) => {
-    const deductions = solveInRounds(gridOf(givens)).flatMap((round) => round.deductions);
+    const deductions = deductionsByRound(gridOf(givens)).flat();
     const isTrue = ({ cell, digit }) => solution[cell] === String(digit);
     expect(deductions.flatMap((step) => step.eliminations).filter(isTrue)).toEqual([]);
     expect(deductions.flatMap((step) => step.placement ?? []).every(isTrue)).toBe(true);

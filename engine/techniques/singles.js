@@ -1,6 +1,6 @@
-import { lowestDigit, lowestIndex } from '../candidates.js';
-import { BAND_COUNT, lowestCell, planeOf } from '../grid.js';
-import { CELLS, UNITS_OF } from '../units.js';
+import { lowestIndex } from '../candidates.js';
+import { BAND_COUNT, lowestCell, place, planeOf } from '../grid.js';
+import { CELL_COUNT, CELLS, UNITS_OF } from '../units.js';
 
 // The first row, column and box of a band's plane.
 const ROW = 0b111111111;
@@ -16,17 +16,17 @@ export function visitNakedSingles(grid, visit) {
   for (let band = 0; band < BAND_COUNT; band++) {
     let once = 0;
     let twice = 0;
-    for (let digit = 1; digit <= 9; digit++) {
-      const plane = planes[planeOf(digit, band)];
-      twice |= once & plane;
-      once |= plane;
+    for (let plane = band; plane < planes.length; plane += BAND_COUNT) {
+      twice |= once & planes[plane];
+      once |= planes[plane];
     }
     for (let rest = once & ~twice; rest !== 0; rest &= rest - 1) {
       const index = lowestIndex(rest);
-      let mask = 0;
-      for (let digit = 9; digit >= 1; digit--)
-        mask = (mask << 1) | ((planes[planeOf(digit, band)] >> index) & 1);
-      if (mask !== 0) visit(grid, lowestCell(rest, band), lowestDigit(mask));
+      let digit = 0;
+      for (let plane = band, each = 1; each <= 9; plane += BAND_COUNT, each++) {
+        digit |= each & -((planes[plane] >> index) & 1);
+      }
+      if (digit !== 0) visit(grid, lowestCell(rest, band), digit);
     }
   }
 }
@@ -45,12 +45,14 @@ function columnsWithOnePlace(planes, digit) {
   let once = 0;
   let twice = 0;
   for (let band = 0; band < BAND_COUNT; band++) {
-    for (let rows = planes[planeOf(digit, band)]; rows !== 0; rows >>= 9) {
-      twice |= once & rows;
-      once |= rows & ROW;
-    }
+    const top = planes[planeOf(digit, band)];
+    const middle = top >> 9;
+    const bottom = top >> 18;
+    const any = top | middle | bottom;
+    twice |= (once & any) | (top & middle) | ((top | middle) & bottom);
+    once |= any;
   }
-  return (once & ~twice) * COLUMN;
+  return (once & ~twice & ROW) * COLUMN;
 }
 
 /**
@@ -80,6 +82,28 @@ export function visitHiddenSingles(grid, visit) {
 // Singles are most of every solve, so their deductions share these lists. Never write to them.
 const NONE = [];
 const ONLY = CELLS.map((number) => [number]);
+
+// Scratch space: the singles of one round, which are all found before any is placed.
+const MOST_SINGLES = CELL_COUNT * 9;
+const pending = {
+  cells: new Uint8Array(MOST_SINGLES),
+  digits: new Uint8Array(MOST_SINGLES),
+  count: 0,
+};
+
+function addPending(_, cell, digit) {
+  pending.cells[pending.count] = cell;
+  pending.digits[pending.count++] = digit;
+}
+
+/** Places all that `visitSingles` finds on the grid as it stands, and returns how many it found. */
+export function placeRound(grid, visitSingles) {
+  pending.count = 0;
+  visitSingles(grid, addPending);
+  const { cells, digits, count } = pending;
+  for (let index = 0; index < count; index++) place(grid, cells[index], digits[index]);
+  return count;
+}
 
 const singleTechnique = (technique, visitSingles) => ({
   find(grid) {

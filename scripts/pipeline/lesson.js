@@ -1,11 +1,11 @@
 // A lesson's example is a position in which its technique is the easiest step there is, straight
 // from the digits on the board, and in which the pattern looks as it does in a textbook.
 import { digitAt } from '../../engine/candidates.js';
-import { applyDeduction, boardOf, gridOf, gridOfDigits } from '../../engine/grid.js';
+import { boardOf, gridOf, gridOfDigits } from '../../engine/grid.js';
 import { findHint } from '../../engine/hints.js';
-import { rankOf } from '../../engine/ladder.js';
+import { rankOf, TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { createRandom } from '../../engine/random.js';
-import { solveInRounds } from '../../engine/solver.js';
+import { easiestDeductions, solveInRounds } from '../../engine/solver.js';
 import { boxOf, columnOf, rowOf, unitKind, UNITS, UNITS_OF } from '../../engine/units.js';
 import { climbTo } from './climb.js';
 
@@ -66,23 +66,21 @@ const FLAWS_BY_TECHNIQUE = {
     crampedLinks(deduction),
 };
 
-function boardAtFirst(technique, { givens, rounds }) {
-  const grid = gridOfDigits(givens.slice());
-  for (const round of rounds) {
-    if (round.technique === technique) break;
-    for (const deduction of round.deductions) applyDeduction(grid, deduction);
-  }
-  return boardOf(grid);
+/** Takes the grid to where the easier techniques run out, and returns it. */
+function solveUpTo(technique, grid) {
+  if (rankOf(technique) > 0) solveInRounds(grid, TECHNIQUE_IDS[rankOf(technique) - 1]);
+  return grid;
 }
 
 /** The example that a solve offers, and its `flaws`. With none, it is also the first hint there. */
 function exampleIn(technique, solve) {
-  const boardState = boardAtFirst(technique, solve);
+  const boardState = boardOf(solveUpTo(technique, gridOfDigits(solve.givens.slice())));
   const rounds = solveInRounds(gridOf(boardState), technique);
   const stepsFirst = rounds.findIndex((round) => round.technique === technique);
   if (stepsFirst < 0) return { flaws: Infinity };
 
-  const { deductions, emptyCount } = rounds[stepsFirst];
+  const { emptyCount } = rounds[stepsFirst];
+  const deductions = easiestDeductions(solveUpTo(technique, gridOf(boardState)));
   const [deduction] = deductions;
   const flaws =
     stepsFirst * 3 +

@@ -35,7 +35,7 @@ function gradeLineOf(givens, { seconds }) {
   return `${givens} ${grade} ${rating}${seconds ? ` ${typicalSeconds(givens)}` : ''}\n`;
 }
 
-/** The lines that each chunk completes. It ends early, with the start of a line that is too long. */
+/** The lines that each chunk completes. A line that grows too long is the last. */
 async function* linesByChunk(input) {
   let unfinished = '';
   for await (const chunk of input.setEncoding('utf8')) {

@@ -1,11 +1,15 @@
 // Cuts a line into pieces at its spaces and punctuation. A drawn grid is mostly those, and cutting
 // it with regular expressions took as long as grading it.
+
 const CELL = 1;
 const LETTER = 2;
+// This kind and the next divide pieces.
 const DIVIDER = 3;
+const COLUMN_END = 4;
 
 function kindOf(character) {
   if (/[\d.·?xX_*-]/.test(character)) return CELL;
+  if (/[,;\t|│┃║]/.test(character)) return COLUMN_END;
   return /[\p{L}\p{M}\p{N}]/u.test(character) ? LETTER : DIVIDER;
 }
 
@@ -26,19 +30,58 @@ export function firstNonCell(text) {
 
 export const isCells = (text) => firstNonCell(text) === null;
 
-/** The runs of cells and letters, as { pieces }, and the same run together, as { characters }. */
-export function cutUp(text) {
-  const pieces = [];
+/** The text without its spaces and punctuation. */
+export function charactersOf(text) {
   let characters = '';
   let start = 0;
-  for (let index = 0; index <= text.length; index++) {
-    if (index < text.length && kindAt(text, index) !== DIVIDER) continue;
-    if (index > start) {
-      const piece = text.slice(start, index);
-      pieces.push(piece);
-      characters += piece;
-    }
+  for (let index = 0; index < text.length; index++) {
+    if (kindAt(text, index) < DIVIDER) continue;
+    if (index > start) characters += index === start + 1 ? text[start] : text.slice(start, index);
     start = index + 1;
   }
-  return { pieces, characters };
+  return characters + text.slice(start);
+}
+
+/**
+ * The pieces of the text. Neighbours that are all cells are joined into one field, where
+ * `belongTogether` says so of their lengths.
+ */
+export function fieldsOf(text, belongTogether) {
+  const fields = [];
+  let field = '';
+  let cellsBefore = 0;
+  for (let start = 0, end = 0; start < text.length; start = ++end) {
+    let hasLetter = false;
+    for (let kind; end < text.length && (kind = kindAt(text, end)) < DIVIDER; end++) {
+      hasLetter ||= kind === LETTER;
+    }
+    if (end === start) continue;
+    const cellCount = hasLetter ? 0 : end - start;
+    const isJoined = cellCount > 0 && cellsBefore > 0 && belongTogether(cellCount, cellsBefore);
+    if (!isJoined && field !== '') {
+      fields.push(field);
+      field = '';
+    }
+    field += end === start + 1 ? text[start] : text.slice(start, end);
+    cellsBefore = cellCount;
+  }
+  return field === '' ? fields : [...fields, field];
+}
+
+/** The cells of a line such as `5,3,,,7`, with `_` for a blank; null if a column has two. */
+export function cellsOfTable(text) {
+  let cells = '';
+  let cell = null;
+  for (let index = 0; index < text.length; index++) {
+    const kind = kindAt(text, index);
+    if (kind === COLUMN_END) {
+      cells += cell ?? '_';
+      cell = null;
+    } else if (kind !== DIVIDER) {
+      if (cell !== null) return null;
+      cell = text[index];
+    }
+  }
+  const isBetweenBars = /^\s*[|│┃║].*[|│┃║]\s*$/.test(text);
+  return isBetweenBars ? cells.slice(1) : cells + (cell ?? '_');
 }

@@ -1,8 +1,8 @@
 // Says what one line of text holds. There is one rule for every file format: spaces and punctuation
-// only cut a line into pieces, and pieces of equal length that make 81 cells are a board. Nine cells
-// are a row of one. Words are passed over, unless they stand beside the remains of a board.
+// only cut a line into pieces, and pieces of equal length that make 81 cells are a board. Nine
+// cells are a row of one. Words are passed over, unless they stand beside the remains of a board.
 import { CELL_COUNT } from '../../engine/units.js';
-import { cutUp, firstNonCell, isCells } from './pieces.js';
+import { cellsOfTable, charactersOf, fieldsOf, firstNonCell, isCells } from './pieces.js';
 
 export const ROW_LENGTH = 9;
 
@@ -13,11 +13,10 @@ const FEWEST_REMAINS = 24;
 const RULE = /^(\.*[-_*][-_*.]*)?$/;
 const RULE_CROSSING = /- ?\+/;
 const ROW_LABEL = /^\s*[\dA-J][\s|│┃║:;,)]/i;
-const DIGITS_AS_DECIMALS = /^(\d\.0)+$/;
-const COLUMN_ENDS = new Set([...',;\t|│┃║'].map((character) => character.charCodeAt(0)));
-const BETWEEN_BARS = /^\s*[|│┃║].*[|│┃║]\s*$/;
+const DIGITS_AS_DECIMALS = /^[\s,;"[]*(\d\.0([\s,;"[\]]+|$)){1,81}$/;
 
-const WORD = /(?!xx)\p{L}[\p{L}\p{M}]/iu;
+// Two different letters, since one letter over and over may stand for empty cells.
+const WORD = /(\p{L})(?!\1)[\p{L}\p{M}]/iu;
 const DATE = /\b((19|20)\d\d([-./]\d\d?){2}|(\d\d?[-./]){2}(19|20)\d\d)(?!\d)/;
 const BARE_NUMBER = /^\d{1,6}$/;
 const NUMBER_AS_TITLE = /^(\p{L}|[#[(]|[-=*]+ )?\d{1,6}(\p{L}|[.:)\]]| [-=*]+)?$/u;
@@ -37,22 +36,11 @@ export function faultOf(characters) {
   return `found ${count}, but a row has ${ROW_LENGTH} and a board has ${CELL_COUNT}`;
 }
 
-/** Joins each piece to the one before it, where both are cells and they `belongTogether`. */
-function joinPieces(pieces, belongTogether = () => true) {
-  const fields = [];
-  let previous = null;
-  for (const piece of pieces) {
-    const cells = isCells(piece) ? piece : null;
-    if (cells && previous && belongTogether(cells, previous)) fields[fields.length - 1] += piece;
-    else fields.push(piece);
-    previous = cells;
-  }
-  return fields;
-}
-
 // Unequal pieces stay apart, or a board that lost a cell would take one from the rating beside it.
-const areEvenParts = (piece, other) =>
-  piece.length === other.length && piece.length < CELL_COUNT && CELL_COUNT % piece.length === 0;
+const areEvenParts = (length, other) =>
+  length === other && (length === 1 || length === 3 || length === 9 || length === 27);
+const always = () => true;
+const never = () => false;
 
 /** With a column for each cell, a board and its solution run together into one field. */
 function boardsIn(field) {
@@ -81,23 +69,6 @@ const withoutSolutions = (boards) =>
     return !solves(board, before) && (board === after || !solves(board, after));
   });
 
-/** The cells of a table that leaves its empty ones blank, as in `5,3,,,7,,,,`; or null. */
-function cellsOfTable(text) {
-  let cells = '';
-  let cell = '_';
-  for (let index = 0; index < text.length; index++) {
-    const code = text.charCodeAt(index);
-    if (code > '0'.charCodeAt(0) && code <= '9'.charCodeAt(0)) {
-      if (cell !== '_') return null;
-      cell = text[index];
-    } else if (COLUMN_ENDS.has(code)) {
-      cells += cell;
-      cell = '_';
-    }
-  }
-  return BETWEEN_BARS.test(text) ? cells.slice(1) : cells + cell;
-}
-
 const broken = (cause) => ({ kind: 'broken', cause });
 const row = (cells, mayBeTitle = false) => ({ kind: 'row', cells, mayBeTitle });
 
@@ -107,8 +78,11 @@ function readOtherLine(line) {
   if (ROUNDED_BOARD.test(text)) return broken('a spreadsheet has rounded the board to a number');
   if (BARE_NUMBER.test(text)) return { kind: 'number', digits: text };
 
-  const { pieces, characters } = cutUp(text);
-  const fields = joinPieces(pieces);
+  const [pieces, fields] = [fieldsOf(text, never), fieldsOf(text, always)];
+  if (fields.some((field) => boardsIn(field).length > 0)) {
+    const sizes = pieces.filter(isCells).map(({ length }) => length);
+    return broken(`found groups of ${sizes.join(', ')} cells, but a board has 81 in equal groups`);
+  }
   const remains = pieces.find(isBrokenBoard) ?? fields.find(isBrokenBoard);
   if (remains) return broken(faultOf(remains));
   if (DATE.test(text) || NUMBER_AS_TITLE.test(text)) return { kind: 'title' };
@@ -122,29 +96,34 @@ function readOtherLine(line) {
   if (WORD.test(text) || !/[\d.]/.test(text)) return { kind: 'title' };
 
   // A row with a slip in it keeps its place, so that the rows around it are not miscounted.
+  const characters = pieces.join('');
   return isNearlyRow(characters) ? row(characters) : broken(faultOf(characters));
 }
 
-function readBoards(text, pieces) {
+function readBoards(text) {
   const [boards, otherFields] = [[], []];
-  for (const field of joinPieces(pieces, areEvenParts)) {
+  for (const field of fieldsOf(text, areEvenParts)) {
     const found = boardsIn(field);
     if (found.length > 0) boards.push(...found);
     else otherFields.push(field);
   }
-  if (boards.length === 0) return readOtherLine(text);
+  if (boards.length === 0) return null;
 
   // A solution must not pass for the line's board when its puzzle lies beside it in pieces.
-  const suspects = boards.every(isFilled) ? [...otherFields, ...joinPieces(otherFields)] : pieces;
-  const remains = suspects.find((field) => boardsIn(field).length === 0 && isBrokenBoard(field));
+  // Beside an unfinished board, short fields are just numbers, however many there are.
+  const suspects = boards.every(isFilled)
+    ? otherFields.concat(fieldsOf(otherFields.join(' '), always))
+    : otherFields.filter(({ length }) => length > CELL_COUNT / 2);
+  const remains = suspects.find(isBrokenBoard);
   return remains ? broken(faultOf(remains)) : { kind: 'boards', boards: withoutSolutions(boards) };
 }
 
 function readContent(text) {
-  const { pieces, characters } = cutUp(text);
-  if (DIGITS_AS_DECIMALS.test(characters) && pieces.every(({ length }) => length === 3)) {
-    return readContent(text.replaceAll('.0', ''));
-  }
+  if (DIGITS_AS_DECIMALS.test(text)) return readContent(text.replaceAll('.0', ''));
+  const boards = text.length >= CELL_COUNT && readBoards(text);
+  if (boards) return boards;
+
+  const characters = charactersOf(text);
   const labelLength = characters.length - ROW_LENGTH;
   if (labelLength === 0 || (labelLength === 1 && ROW_LABEL.test(text))) {
     if (isCells(characters.slice(labelLength)) && !RULE_CROSSING.test(text)) return row(characters);
@@ -154,7 +133,7 @@ function readContent(text) {
   if (table && isNearlyRow(table)) return row(table);
   if (RULE.test(characters)) return { kind: text.trim() === '' ? 'blank' : 'rule' };
   if (table?.length === CELL_COUNT) return { kind: 'boards', boards: [table] };
-  return characters.length < CELL_COUNT ? readOtherLine(text) : readBoards(text, pieces);
+  return readOtherLine(text);
 }
 
 /**
@@ -171,5 +150,5 @@ export function readLine(line) {
   const text = NON_ASCII.test(line) ? line.normalize('NFKC') : line;
   if (!COMMENT.test(text)) return readContent(text);
   const isBoard = (field) => field.length >= CELL_COUNT && isCells(field) && /\d/.test(field);
-  return { kind: 'comment', hidesBoard: joinPieces(cutUp(text).pieces).some(isBoard) };
+  return { kind: 'comment', hidesBoard: fieldsOf(text, always).some(isBoard) };
 }

@@ -102,7 +102,11 @@ test('a board that is commented out is left out, with a note', () => {
 });
 
 test.each([
-  ['a short board beside a one-digit rating', [`${BOARD.slice(1)} 3`], cellCount(1, 80)],
+  [
+    'a short board beside a one-digit rating',
+    [`${BOARD.slice(1)} 3`],
+    'Line 1: found groups of 80, 1 cells, but a board has 81 in equal groups.',
+  ],
   ['a short board beside words', [`Monday's puzzle: ${BOARD.slice(40)}`], cellCount(1, 41)],
   ['a short board beside its solution', [`${BOARD.slice(2)},${SOLUTION}`], cellCount(1, 79)],
   ['a 4×4 board', ['1020201002400000'], cellCount(1, 16)],
@@ -133,6 +137,7 @@ test.each([
 
 test.each([
   ['pencil marks', (row) => [...row].join(' ').replaceAll('0', '157')],
+  ['a letter for empty cells', (row) => row.replaceAll('0', 'o')],
   ['two grids side by side', (row) => `${row}  ${row}`],
   ['spaces for empty cells', (row) => `|${row.replaceAll('0', ' ')}|`],
 ])('a grid with %s is refused', (_, write) => {

@@ -5,14 +5,17 @@ import { SPACE } from '../theme/spacing.js';
 import { leftToRight } from '../utils/text.js';
 import Label from './Label.js';
 
-/** A row of `{ value, label, tone, testID }`, each a figure above its name. */
+// Room for a long word, at the usual text size.
+const ITEM_WIDTH = 80;
+
+/** A row of `{ value, label, tone, testID }`, each a figure above its name. Large text wraps it. */
 const Scoreboard = ({ items }) => {
-  const { isLargeText } = useTheme();
+  const { textScale } = useTheme();
   const isRightToLeft = useLocale().direction === 'rtl';
   return (
-    <View style={[styles.all, !isLargeText && styles.row]}>
+    <View style={styles.row}>
       {items.map(({ value, label, tone, testID }) => (
-        <View key={label} accessible style={!isLargeText && styles.share}>
+        <View key={label} accessible style={{ flexGrow: 1, flexBasis: ITEM_WIDTH * textScale }}>
           <Label testID={testID} variant="heading" tone={tone} isCentered>
             {isRightToLeft ? leftToRight(value) : value}
           </Label>
@@ -26,9 +29,7 @@ const Scoreboard = ({ items }) => {
 };
 
 const styles = StyleSheet.create({
-  all: { gap: SPACE.sm },
-  row: { flexDirection: 'row' },
-  share: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });
 
 export default Scoreboard;

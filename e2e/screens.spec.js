@@ -38,6 +38,24 @@ test('the theme follows the device until the player chooses one', async ({ app, 
   await expect(app.element('theme-warmLight')).toBeChecked();
 });
 
+test('a future date and a locked level are not faded, so they keep their contrast', async ({
+  app,
+}) => {
+  const isFaded = (testID) =>
+    app
+      .element(testID)
+      .evaluate((button) =>
+        [button, ...button.querySelectorAll('*')].some(
+          (part) => getComputedStyle(part).opacity < 1,
+        ),
+      );
+  await app.launch({ player: taughtPlayer({ theme: 'paper' }) });
+  await app.tap('home-calendar');
+  expect(await isFaded('day-2027-01-20')).toBe(false);
+  await app.tap('back', 'home-campaign');
+  expect(await isFaded('level-15')).toBe(false);
+});
+
 test('a swipe below a lesson’s card turns it', async ({ app, page }) => {
   await app.launch();
   await app.tap('home-learn');

@@ -6,12 +6,12 @@ import { levelPuzzle, parseLevelRef } from '../../games/campaign/packs.js';
 import { isBegun } from '../../games/sudoku/game.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
-import { RADIUS, SPACE } from '../../theme/spacing.js';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/spacing.js';
 import { clockText } from '../../utils/durations.js';
 import Icon from '../Icon.js';
 import Label from '../Label.js';
 import Row from '../Row.js';
-import Touchable from '../Touchable.js';
+import TapArea from '../TapArea';
 
 const LevelTile = ({ levelRef }) => {
   const styles = useStyles();
@@ -26,6 +26,7 @@ const LevelTile = ({ levelRef }) => {
   const isOpen = isReached(levels, levelRef);
   const isHalfPlayed = Boolean(game) && isBegun(game, levelPuzzle(levelRef));
   const isNext = isOpen && !solved;
+  const plainTone = isOpen ? 'ink' : 'muted';
 
   const facts = [
     isBoss(levelRef) && t('campaign.boss'),
@@ -40,16 +41,24 @@ const LevelTile = ({ levelRef }) => {
     ...facts,
   ].filter(Boolean);
 
+  // Not a Touchable, which would dim a locked level until it could not be read.
   return (
-    <Touchable
+    <TapArea
+      dims
+      role="button"
       testID={`level-${level}`}
       aria-label={spoken.join(', ')}
       disabled={!isOpen}
       onPress={() => openBoard(levelRef)}
-      style={[styles.tile, isLargeText && styles.wide, isNext && styles.next]}
+      style={[
+        styles.tile,
+        isLargeText && styles.wide,
+        isNext && styles.next,
+        !isOpen && styles.locked,
+      ]}
     >
       <Row style={styles.top}>
-        <Label variant="strong" tone={isNext ? 'onFill' : 'ink'}>
+        <Label variant="strong" tone={isNext ? 'onFill' : plainTone}>
           {level}
         </Label>
         {solved && <Icon name="check" size={18} tone="done" />}
@@ -57,14 +66,14 @@ const LevelTile = ({ levelRef }) => {
           <Icon name="circle-half-full" size={18} tone={isNext ? 'onFill' : 'accent'} />
         )}
         {isNext && !isHalfPlayed && <Icon name="play" size={18} tone="onFill" />}
-        {!isOpen && <Icon name="lock" size={16} />}
+        {!isOpen && <Icon name="lock" size={16} tone="muted" />}
       </Row>
       {facts.map((fact) => (
         <Label key={fact} variant="tiny" tone={isNext ? 'onFill' : 'muted'} isCentered>
           {fact}
         </Label>
       ))}
-    </Touchable>
+    </TapArea>
   );
 };
 
@@ -72,15 +81,18 @@ const useStyles = themedStyles((colors) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
+    minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACE.xs,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.line,
+    userSelect: 'none',
   },
   wide: { flexBasis: '45%' },
   next: { backgroundColor: colors.accent, borderColor: colors.accent },
+  locked: { borderStyle: 'dashed' },
   top: { gap: SPACE.xs },
 }));
 

@@ -15,6 +15,7 @@ test('a full tour works with the network cut, asks only for its own files and lo
   page.on('pageerror', (error) => errors.push(error.message));
 
   await app.launch({ player: tourist(), at: TOUR_TIME });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await context.setOffline(true);
   await tour(app, () => {});
   expect({ foreign, errors }).toEqual({ foreign: [], errors: [] });

@@ -49,4 +49,13 @@ export const tour = async ({ tap, solve, element }, look) => {
   await visit('settings', 'give-up-cancel', 'back', 'home-settings');
   await visit('languages', 'settings-language');
   await visit('reset', 'sheet-close', 'settings-reset');
+
+  // The app wakes after the Monthly plan that was bought above has lapsed.
+  const page = element('back').page();
+  await page.clock.setSystemTime('2027-02-20T12:00Z');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await visit('lapsed', 'sheet-close', 'settings-premium');
+  await tap('back', 'back', 'home-continue');
+  await element('lapse-sheet').waitFor();
+  await visit('lapse');
 };

@@ -26,22 +26,35 @@ const readTexts = (disk, keys) =>
       Promise.all(keys.map(async (key) => [key, await disk.getItem(key).catch(() => UNREADABLE)])),
     );
 
-/** Reads, upgrades and checks the records under `keys`, as they will be after the journal's writes. */
-const readRecords = async (disk, keys, journaled) => {
+/** The keys in use, and the journal, whose `writes` count as if they had been made. */
+const readIndex = async (disk) => {
+  const read = () => Promise.all([disk.getAllKeys(), disk.getItem(JOURNAL_KEY)]);
+  const [keysOnDisk, text] = await read().catch(read);
+  const { outcome, value } = text === null ? {} : fromRecord(JOURNAL, parseJson(text));
+  const writes = new Map(
+    outcome === 'good' ? value.filter(([key]) => key.startsWith(KEY_PREFIX)) : [],
+  );
+  const keys = [...new Set([...keysOnDisk, ...writes.keys()])].filter(
+    (key) => writes.get(key) !== null,
+  );
+  return { keys, journal: { text, outcome, writes } };
+};
+
+/** Reads, upgrades and checks the records under `keys`. `isSound` means that none needs recovery. */
+const readRecords = async (disk, keys, { writes }) => {
   const texts = new Map(await readTexts(disk, keys));
-  for (const key of keys) if (journaled.has(key)) texts.set(key, journaled.get(key));
+  for (const key of keys) if (writes.has(key)) texts.set(key, writes.get(key));
   const readable = [...texts].filter(([, text]) => typeof text === 'string');
   const { saved, damaged, newer } = fromRecords(
     readable.map(([key, text]) => [key, parseJson(text)]),
   );
-  const unreadable = keys.filter((key) => texts.get(key) === UNREADABLE);
+  const locks = new Map(newer.map((key) => [key, 'newer']));
+  for (const key of keys) if (texts.get(key) === UNREADABLE) locks.set(key, 'unreadable');
   return {
     stored: saved,
     damaged: new Map(damaged.map((key) => [key, texts.get(key)])),
-    locks: new Map([
-      ...newer.map((key) => [key, 'newer']),
-      ...unreadable.map((key) => [key, 'unreadable']),
-    ]),
+    locks,
+    isSound: damaged.length === 0 && locks.size === 0 && isConsistent(saved),
   };
 };
 
@@ -53,13 +66,19 @@ const withoutOldLog = (keys, today) => {
   return keys.filter((key) => !old.has(key));
 };
 
-const isSound = ({ stored, damaged, locks }) =>
-  damaged.size + locks.size === 0 && isConsistent(stored);
-
 /** The Write that keeps a damaged record's text, under a key that no earlier copy has. */
 const copyAside = (key, text, keysInUse, number = 1) => {
   const asideKey = `${ASIDE_PREFIX}${number}/${key}`;
-  return keysInUse.has(asideKey) ? copyAside(key, text, keysInUse, number + 1) : [asideKey, text];
+  return keysInUse.includes(asideKey)
+    ? copyAside(key, text, keysInUse, number + 1)
+    : [asideKey, text];
+};
+
+/** What was rebuilt from part of the log is locked too, so that a later launch rebuilds it whole. */
+const locksAfterRecovery = ({ stored, damaged, locks }, saved) => {
+  const reason = locks.get([...locks.keys()].find(isLogKey));
+  const rebuilt = reason ? [...damaged.keys(), ...changedKeys(stored, saved)] : [];
+  return new Map([...locks, ...rebuilt.map((key) => [key, locks.get(key) ?? reason])]);
 };
 
 const nothingLoaded = (reason) => ({
@@ -70,6 +89,31 @@ const nothingLoaded = (reason) => ({
   locks: new Map([[JOURNAL_KEY, reason]]),
 });
 
+const load = async (disk, { now, today }, isWholeLog) => {
+  const { keys, journal } = await readIndex(disk);
+  if (journal.outcome === 'newer') return nothingLoaded('newer');
+
+  const recordKeys = keys.filter(parseKey);
+  const recent = isWholeLog
+    ? null
+    : await readRecords(disk, withoutOldLog(recordKeys, today), journal);
+  const found = recent?.isSound ? recent : await readRecords(disk, recordKeys, journal);
+  const { stored, damaged } = found;
+  for (const key of recordKeys.filter(isLogKey)) {
+    if (!damaged.has(key)) stored.log[parseKey(key).id] ??= UNREAD;
+  }
+
+  const saved = found.isSound ? stored : recover(stored, new Date(now).toISOString());
+  const locks = locksAfterRecovery(found, saved);
+
+  const repairs = [...journal.writes];
+  if (journal.outcome === 'damaged') repairs.push(copyAside(JOURNAL_KEY, journal.text, keys));
+  for (const [key, text] of damaged) {
+    if (!locks.has(key)) repairs.push(copyAside(key, text, keys), writeOf(stored, key));
+  }
+  return { saved, stored, repairs, journalText: journal.text, locks };
+};
+
 /**
  * Never rejects. Without `isWholeLog`, old months of the log are read only if recovery needs them.
  *   saved        the progress to play on
@@ -79,40 +123,5 @@ const nothingLoaded = (reason) => ({
  *   locks        for each key that must not be written, why: `unreadable` or `newer`. A lock on the
  *                journal's key is a lock on every key.
  */
-export const loadProgress = async (disk, { now, today }, isWholeLog) => {
-  const readIndex = () => Promise.all([disk.getAllKeys(), disk.getItem(JOURNAL_KEY)]);
-  const [keysOnDisk, journalText] = await readIndex()
-    .catch(readIndex)
-    .catch(() => []);
-  if (!keysOnDisk) return nothingLoaded('unreadable');
-
-  const journal = journalText === null ? {} : fromRecord(JOURNAL, parseJson(journalText));
-  if (journal.outcome === 'newer') return nothingLoaded('newer');
-  const unfinished = journal.outcome === 'good' ? journal.value : [];
-  const journaled = new Map(unfinished.filter(([key]) => key.startsWith(KEY_PREFIX)));
-  const keysInUse = new Set([...keysOnDisk, ...journaled.keys()]);
-  const keys = [...keysInUse].filter((key) => parseKey(key) && journaled.get(key) !== null);
-
-  const recent = !isWholeLog && (await readRecords(disk, withoutOldLog(keys, today), journaled));
-  const found = recent && isSound(recent) ? recent : await readRecords(disk, keys, journaled);
-  const { stored, damaged, locks } = found;
-  for (const key of keys.filter(isLogKey)) {
-    if (!damaged.has(key)) stored.log[parseKey(key).id] ??= UNREAD;
-  }
-
-  const saved =
-    found === recent || isSound(found) ? stored : recover(stored, new Date(now).toISOString());
-
-  // What was rebuilt from part of the log is not stored, so that a later launch rebuilds it whole.
-  const [, logLock] = [...locks].find(([key]) => isLogKey(key)) ?? [];
-  if (logLock) {
-    for (const key of [...damaged.keys(), ...changedKeys(stored, saved)]) locks.set(key, logLock);
-    damaged.clear();
-  }
-
-  const repairs = [...journaled];
-  if (journal.outcome === 'damaged') repairs.push(copyAside(JOURNAL_KEY, journalText, keysInUse));
-  for (const [key, text] of damaged)
-    repairs.push(copyAside(key, text, keysInUse), writeOf(stored, key));
-  return { saved, stored, repairs, journalText, locks };
-};
+export const loadProgress = (disk, clock, isWholeLog) =>
+  load(disk, clock, isWholeLog).catch(() => nothingLoaded('unreadable'));

@@ -8,7 +8,14 @@ import { hasPremium } from '../premium/entitlement.js';
 import { betterTime, logSolves, loggedSolves } from '../stats/log.js';
 import { mergeTotals, solveCounts } from '../stats/totals.js';
 import { isBegun } from '../sudoku/game.js';
-import { dailyCount, keepUnchanged, profileAfter, recover, solvedLevels } from './recovery.js';
+import {
+  dailyCount,
+  keepUnchanged,
+  profileAfter,
+  recover,
+  solvedLevels,
+  withoutSolvedGames,
+} from './recovery.js';
 import { nextSerial } from './solves.js';
 import { unfinishedGame } from './unfinishedGames.js';
 
@@ -96,12 +103,14 @@ const mergeProfile = (ours, newSolves, at) => {
 export const mergeProgress = (ours, theirs, now) => {
   const at = new Date(now).toISOString();
   const newSolves = newSolvesOf(ours, theirs);
-  const endless = mergeEndless(ours, theirs, newSolves);
+  // A game of ours that they went on to solve must not hold back what they played after it.
+  const oursInPlay = { ...ours, games: withoutSolvedGames(ours, newSolves) };
+  const endless = mergeEndless(oursInPlay, theirs, newSolves);
   const seenLessons = [...new Set([...ours.settings.seenLessons, ...theirs.settings.seenLessons])];
   const joined = {
     ...ours,
     settings: { ...ours.settings, seenLessons },
-    games: mergeGames(ours, theirs, endless),
+    games: mergeGames(oursInPlay, theirs, endless),
     dailies: mergeTables(ours.dailies, theirs.dailies, mergeMonth),
     streak: { ...ours.streak, best: Math.max(ours.streak.best, theirs.streak.best) },
     badges: mergeBadges(ours.badges, theirs.badges),

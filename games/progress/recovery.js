@@ -71,7 +71,7 @@ export const profileAfter = (solves, at) =>
 const recountProfile = ({ profile }, solves, at) =>
   solves.at(-1)?.serial > profile.lastSerial ? profileAfter(solves, at) : profile;
 
-const withoutSolvedGames = ({ games }, solves) => {
+export const withoutSolvedGames = ({ games }, solves) => {
   const solvedIds = new Set(solves.map(({ id }) => id));
   const unsolved = Object.keys(games).filter((ref) => !solvedIds.has(games[ref].id));
   return unsolved.length === Object.keys(games).length

@@ -168,3 +168,11 @@ test('a deep run moves to a device that has only tried endless', () => {
   const saved = merged(new Player().buysPremium().passesStages(1), theirs);
   expect(new Player({ saved }).opens('depth-10').game).toEqual(theirs.game);
 });
+
+test('a stage and a level that we began, and they solved, give way to what they played next', () => {
+  const ours = new Player().buysPremium().does('startRun');
+  ours.opens('depth-1').errs().opens('p1-l1').errs();
+  const theirs = copyOf(ours).solves('depth-1').opens('depth-2').errs();
+  const { games, endless } = theirs.solves('p1-l1').opens('p1-l1').errs().saved;
+  expect(merged(ours, theirs)).toMatchObject({ games, endless });
+});

@@ -10,7 +10,7 @@ import Tool from './Tool.js';
 
 const SQUARE_PAD = [DIGITS.slice(0, 3), DIGITS.slice(3, 6), DIGITS.slice(6)];
 
-const Toggles = memo(function Toggles({ play }) {
+const Toggles = memo(function Toggles({ play, labelSize }) {
   const settings = useSaved('settings');
   const { changeSettings } = useActions();
   const { isLargeText } = useTheme();
@@ -23,7 +23,14 @@ const Toggles = memo(function Toggles({ play }) {
   return (
     <View style={[styles.row, isLargeText && styles.wrapping]}>
       {['highlight', 'guide', 'digitFirst'].map((name) => (
-        <Tool key={name} name={name} isPill isOn={settings[name]} onPress={() => toggle(name)} />
+        <Tool
+          key={name}
+          name={name}
+          isPill
+          labelSize={labelSize}
+          isOn={settings[name]}
+          onPress={() => toggle(name)}
+        />
       ))}
     </View>
   );
@@ -41,9 +48,9 @@ const Controls = ({
   canRedo,
   onGiveUp,
 }) => {
-  const { isFolded, keyHeight } = layout;
+  const { isFolded, keyHeight, labelSize } = layout;
   const { isLargeText } = useTheme();
-  const shape = { height: keyHeight, isFolded };
+  const shape = { height: keyHeight, labelSize, isFolded };
 
   const tools = [
     { name: 'undo', onPress: play.undo, repeats: true, isDisabled: isDisabled || !canUndo },
@@ -85,7 +92,7 @@ const Controls = ({
           <View style={styles.toolColumn}>{tools.slice(3)}</View>
         </View>
       )}
-      <Toggles play={play} />
+      <Toggles play={play} labelSize={labelSize} />
     </>
   );
 };

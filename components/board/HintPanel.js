@@ -100,7 +100,7 @@ const HintPanel = ({ hint, play, height }) => {
       testID="hint-panel"
       style={[isTight ? styles.tight : styles.roomy, !isLargeText && { height }]}
     >
-      <Row wraps={isLargeText} style={styles.heading}>
+      <Row wraps style={styles.heading}>
         <Title title={title} technique={page.technique} variant={isTight ? 'value' : 'title'} />
         <Label variant="caption" tone="muted">
           {say(page.caption)}
@@ -151,7 +151,7 @@ const HintPanel = ({ hint, play, height }) => {
 const styles = StyleSheet.create({
   roomy: { gap: SPACE.sm, padding: SPACE.md },
   tight: { gap: SPACE.xs, padding: SPACE.sm, paddingVertical: SPACE.xs },
-  heading: { justifyContent: 'space-between', zIndex: 1 },
+  heading: { justifyContent: 'space-between', rowGap: 0, zIndex: 1 },
   // A thumb's target that takes only a line's room.
   lesson: {
     flexDirection: 'row',

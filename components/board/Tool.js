@@ -21,11 +21,18 @@ const TOOLS = {
   digitFirst: { icon: 'numeric-1-box-outline', isMode: true, testID: 'tool-digit-first' },
 };
 
-// Until large text lets the tools wrap, they have a fixed width that longer labels would not fit.
-const FITTED_LABEL_SIZE = { folded: 11, square: 12 };
-
 /** With `isOn`, true or false, it is a toggle. */
-const Tool = ({ name, height, isFolded, isPill, isOn, isDisabled, repeats, onPress }) => {
+const Tool = ({
+  name,
+  height,
+  labelSize,
+  isFolded,
+  isPill,
+  isOn,
+  isDisabled,
+  repeats,
+  onPress,
+}) => {
   const styles = useStyles();
   const { t } = useLocale();
   const { isLargeText } = useTheme();
@@ -49,12 +56,7 @@ const Tool = ({ name, height, isFolded, isPill, isOn, isDisabled, repeats, onPre
       ]}
     >
       <Icon name={isTicked ? 'check' : icon} size={isFolded || isPill ? 20 : 24} tone={tone} />
-      <Label
-        variant="tiny"
-        tone={isOn ? tone : 'muted'}
-        maxSize={isLargeText ? undefined : FITTED_LABEL_SIZE[isFolded ? 'folded' : 'square']}
-        isCentered
-      >
+      <Label variant="tiny" tone={isOn ? tone : 'muted'} maxSize={labelSize} isCentered>
         {t(`tools.${name}`)}
       </Label>
     </Touchable>
@@ -66,7 +68,6 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
     borderRadius: RADIUS - 2,
     borderWidth: 1,
     borderColor: colors.line,

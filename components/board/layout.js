@@ -6,6 +6,7 @@ export const FRAME_WIDTH = 2;
 
 const GRID = { least: 247, roomy: 400, most: 814 };
 const KEY_HEIGHT = { square: 48, most: 88 };
+const LABEL_SIZE = { least: 10, most: 12 };
 const PANEL_WIDTH = { least: 290, square: 304, roomy: 400, most: 560 };
 
 // The title bar and the badges.
@@ -32,6 +33,10 @@ const fitPanel = (room, isFolded) => {
   const keyHeight = clamp((room - panelHeightOf(rows, 0)) / rows, TOUCH_TARGET, KEY_HEIGHT.most);
   return { isFolded, keyHeight, panelHeight: panelHeightOf(rows, keyHeight) };
 };
+
+/** In one row, the longest language's six labels are 30 times as wide as their text size. */
+const fitLabels = ({ isFolded, panelWidth }) =>
+  isFolded ? clamp(panelWidth / 30, LABEL_SIZE.least, LABEL_SIZE.most) : LABEL_SIZE.most;
 
 /** The grid fills the width. Where a 3×3 pad would cost it much of that, the pad folds to a row. */
 const tallLayout = ({ width, height, isLargeText }) => {
@@ -77,10 +82,12 @@ const wideLayout = ({ width, height, isLargeText }) => {
  *   headWidth                of the title and the badges
  *   panelWidth, panelHeight  of the controls, and of a hint in their place
  *   isFolded, keyHeight      whether the pad is one row, and how tall each row is
+ *   labelSize                the largest text that fits a tool; no limit once the tools can wrap
  */
 export const boardLayout = (window) => {
   const isWide = window.width > WIDE_SHAPE * window.height;
-  return { isWide, ...(isWide ? wideLayout : tallLayout)(window) };
+  const layout = (isWide ? wideLayout : tallLayout)(window);
+  return { isWide, ...layout, labelSize: window.isLargeText ? Infinity : fitLabels(layout) };
 };
 
 /** The style that lays a view over a rectangle of cells, given in reading order. */

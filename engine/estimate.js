@@ -6,7 +6,7 @@ import { applyDeduction, gridOf, place } from './grid.js';
 import { rankOf } from './ladder.js';
 import { solveInRounds } from './solver.js';
 import { hiddenSingle, nakedSingle, visitHiddenSinglesOf } from './techniques/singles.js';
-import { boxOf, FIRST_BOX, UNITS, UNITS_OF } from './units.js';
+import { boxOf, FIRST_BOX, UNIT_COUNT, UNITS, UNITS_OF } from './units.js';
 
 /**
  * The seconds that one unit of each kind of work takes, as scripts/fitTimes.js finds them.
@@ -22,10 +22,12 @@ const KINDS_OF_WORK = Object.keys(SECONDS_PER);
 // ladder: 1 for naked pairs, and a fifth more at each step.
 const patternCostOf = (technique) => 1.2 ** (rankOf(technique) - rankOf('nakedPairs'));
 
-const digitInTurn = (scan, missing) => {
-  const bit = bitOf(scan + 1);
-  return missing.some((mask) => mask & bit) ? bit : 0;
-};
+/** Scan 0 looks for the 1s, and so on. A digit that is in every box needs no scan. */
+function digitInTurn(scan, missing) {
+  let unfinished = 0;
+  for (let box = FIRST_BOX; box < UNIT_COUNT; box++) unfinished |= missing[box];
+  return unfinished & bitOf(scan + 1);
+}
 
 // A habit is nine scans, numbered 0-8, made over and over. `seeks` gives the mask of digits that a
 // scan looks for, and `notices` says whether it sees the hidden single in a cell and unit.
@@ -47,13 +49,16 @@ function playThrough(givens, { seeks, notices }, patternRounds) {
   const missing = missingDigitsOf(givens);
   const work = keyedBy(KINDS_OF_WORK, () => 0);
   let roundsUsed = 0;
+  let scan = 0;
 
   function enter(cell, digit) {
     if (grid.digits[cell] !== 0) return;
     place(grid, cell, digit);
     work.digits++;
-    for (const unit of UNITS_OF[cell]) missing[unit] &= ~bitOf(digit);
-    UNITS_OF[cell].forEach(enterLastDigit);
+    const units = UNITS_OF[cell];
+    const otherDigits = ~bitOf(digit);
+    for (let side = 0; side < 3; side++) missing[units[side]] &= otherDigits;
+    for (let side = 0; side < 3; side++) enterLastDigit(units[side]);
   }
 
   // Everyone notices the last empty cell of a unit, whatever they are scanning for.
@@ -63,17 +68,19 @@ function playThrough(givens, { seeks, notices }, patternRounds) {
     enter(lastCell, lowestDigit(missing[unit]));
   }
 
-  function scanUntilNothingNew(scan) {
+  function enterIfNoticed(_, cell, digit, unit) {
+    if (notices(scan, cell, unit)) enter(cell, digit);
+  }
+
+  function scanUntilNothingNew() {
     const { emptyCount } = grid;
-    const enterIfNoticed = (_, cell, digit, unit) => {
-      if (notices(scan, cell, unit)) enter(cell, digit);
-    };
     for (let sought = seeks(scan, missing); sought !== 0; sought &= sought - 1) {
       visitHiddenSinglesOf(grid, lowestDigit(sought), enterIfNoticed);
     }
-    if (grid.emptyCount < emptyCount) scanUntilNothingNew(scan);
+    if (grid.emptyCount < emptyCount) scanUntilNothingNew();
   }
 
+  // After nine scans in vain, the player gives up the habit until a digit has been found.
   function searchWholeBoard() {
     const hidden = hiddenSingle.find(grid);
     const singles = hidden.length > 0 ? hidden : nakedSingle.find(grid);
@@ -89,10 +96,10 @@ function playThrough(givens, { seeks, notices }, patternRounds) {
   }
 
   let scansInVain = 0;
-  for (let scan = 0; grid.emptyCount > 0; scan = (scan + 1) % 9) {
+  for (; grid.emptyCount > 0; scan = (scan + 1) % 9) {
     const { emptyCount } = grid;
     if (seeks(scan, missing) !== 0) work.scans += emptyCount;
-    scanUntilNothingNew(scan);
+    scanUntilNothingNew();
     if (grid.emptyCount === emptyCount && ++scansInVain === 9) searchWholeBoard();
     if (grid.emptyCount < emptyCount) scansInVain = 0;
   }

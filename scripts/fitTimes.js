@@ -21,8 +21,16 @@ function fail(message) {
   process.exit(1);
 }
 
+function readText(file) {
+  try {
+    return readFileSync(resolve(process.env.INIT_CWD ?? '', file), 'utf8');
+  } catch (error) {
+    return fail(`Cannot read ${file}: ${error.message}.`);
+  }
+}
+
 function readTimedBoards(file) {
-  const lines = readFileSync(resolve(process.env.INIT_CWD ?? '', file), 'utf8').split('\n');
+  const lines = readText(file).split('\n');
   return lines.flatMap((line, index) => {
     if (line.trim() === '') return [];
     const [givens, seconds] = line.trim().split(/\s+/);
@@ -88,8 +96,9 @@ const estimates = crossValidate(boards);
 const times = boards.map(({ seconds }) => seconds);
 const ratios = ascending(estimates.map((estimate, index) => estimate / times[index]));
 const ratioAt = (share) => ratios[Math.floor(share * ratios.length)].toFixed(2);
+const priceList = KINDS.map((kind) => `${kind}: ${prices[kind].toPrecision(3)}`).join(', ');
 
-console.log(`SECONDS_PER = { ${KINDS.map((kind) => `${kind}: ${prices[kind].toPrecision(3)}`).join(', ')} }
+console.log(`SECONDS_PER = { ${priceList} }
 ${boards.length} boards, cross-validated in ${FOLD_COUNT} folds:
   Spearman ${spearman(estimates, times).toFixed(3)}
-  estimate ÷ real time: median ${ratioAt(0.5)}, eight in ten from ${ratioAt(0.1)} to ${ratioAt(0.9)}`);
+  estimate ÷ real time: median ${ratioAt(0.5)}, 8 in 10 from ${ratioAt(0.1)} to ${ratioAt(0.9)}`);

@@ -17,7 +17,9 @@ const GAP_WIDTHS = { rule: 1, blank: 3, comment: 3 };
 // Rows wait until they can be counted, but memory must not grow with the file.
 const MOST_ROWS_HELD = 100 * ROW_COUNT;
 
+// The labels of nine rows or columns, in order.
 const NUMBERING = /^(123456789|012345678|ABCDEFGH[IJ])$/i;
+// Only dashes, underscores or stars: either a rule or an empty row.
 const STROKES = /^([-_*])\1+$/;
 
 const withDots = (cells) => cells.replace(/[^\d.]/g, '.');

@@ -93,6 +93,9 @@ function readOtherLine(line) {
   if ((cells.length === ROW_LENGTH || isNumbered) && cells === cellPieces.join('')) {
     return row(cells, cellPieces.length < 3 && WORD.test(text));
   }
+  if (pieces.length === ROW_LENGTH && cellPieces.length === ROW_LENGTH - 1 && WORD.test(text)) {
+    return broken(`"${pieces.find((piece) => !isCells(piece))}" is not a digit or an empty cell`);
+  }
   if (WORD.test(text) || !/[\d.]/.test(text)) return { kind: 'title' };
 
   // A row with a slip in it keeps its place, so that the rows around it are not miscounted.

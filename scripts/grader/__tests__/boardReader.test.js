@@ -123,6 +123,7 @@ test.each([
   ['a short row', ROWS.with(3, '53..7...'), cellCount(4, 8)],
   ['a long row', ROWS.with(3, '5 3 . . 7 . . . . .'), cellCount(4, 10)],
   ['a letter in a row', ROWS.with(8, '53o.7....'), 'Line 9: "o" is not a digit or an empty cell.'],
+  ['a word for a cell', ['NaN,4,9,0,0,0,2,0,1'], 'Line 1: "NaN" is not a digit or an empty cell.'],
   ['a lone row', [ROWS[0]], 'Line 1: found 1 row, but a board has 9.'],
   ['a lost row', ROWS.slice(1), 'Line 1: found 8 rows from here to line 8, but a board has 9.'],
   [

@@ -4,8 +4,11 @@ import { useProgressStore, useSaveStatus } from '../contexts/ProgressContext.js'
 import { themedStyles } from '../hooks/themedStyles.js';
 import useAnnouncement from '../hooks/useAnnouncement.js';
 import { SPACE } from '../theme/spacing.js';
-import Button from './Button.js';
 import Label from './Label.js';
+import Touchable from './Touchable.js';
+
+// The bar never scrolls away, so at the largest text it must still leave room to play.
+const MAX_TEXT_SIZE = 20;
 
 /** A bar at the top of each page and sheet while some progress is only in memory. */
 const UnsavedNotice = () => {
@@ -18,33 +21,39 @@ const UnsavedNotice = () => {
   useAnnouncement(text);
   if (isSaved) return null;
 
+  const message = (
+    <Label variant="small" maxSize={MAX_TEXT_SIZE} isCentered>
+      {text}
+    </Label>
+  );
   return (
     <View testID="unsaved-notice" style={styles.notice}>
-      <Label variant="tiny">{text}</Label>
-      {!needsUpdate && (
-        <Button
-          testID="unsaved-retry"
-          isCompact
-          label={t('trouble.tryAgain')}
-          onPress={store.retry}
-          style={styles.button}
-        />
+      {needsUpdate ? (
+        <View style={styles.words}>{message}</View>
+      ) : (
+        <Touchable testID="unsaved-retry" onPress={store.retry} style={styles.words}>
+          {message}
+          <Label variant="value" maxSize={MAX_TEXT_SIZE} style={styles.link}>
+            {t('trouble.tryAgain')}
+          </Label>
+        </Touchable>
       )}
     </View>
   );
 };
 
 const useStyles = themedStyles((colors) => ({
-  notice: {
+  notice: { backgroundColor: colors.sameDigit },
+  words: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.md,
-    paddingVertical: SPACE.xs,
-    paddingHorizontal: SPACE.md,
-    backgroundColor: colors.sameDigit,
+    columnGap: SPACE.sm,
+    padding: SPACE.xs,
   },
-  button: { maxWidth: '50%' },
+  link: { textDecorationLine: 'underline' },
 }));
 
 export default UnsavedNotice;

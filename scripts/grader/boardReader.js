@@ -8,7 +8,7 @@
 //   gap           how far it is set apart from the row above, by GAP_WIDTHS
 //   continuesRun  true if the rows above it were too many to hold, and have been read uncounted
 import { gridOf } from '../../engine/grid.js';
-import { isCells } from './pieces.js';
+import { isCells, withDots } from './pieces.js';
 import { faultOf, readLine, ROW_LENGTH } from './readLine.js';
 
 const ROW_COUNT = 9;
@@ -22,7 +22,6 @@ const NUMBERING = /^(123456789|012345678|ABCDEFGH[IJ])$/i;
 // Only dashes, underscores or stars: either a rule or an empty row.
 const STROKES = /^([-_*])\1+$/;
 
-const withDots = (cells) => cells.replace(/[^\d.]/g, '.');
 const givensOf = (rows) => withDots(rows.map(({ cells }) => cells).join(''));
 const isStrokes = ({ cells }) => STROKES.test(cells);
 const repeatsDigit = (rows) => gridOf(givensOf(rows)) === null;

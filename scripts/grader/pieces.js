@@ -1,5 +1,6 @@
-// Cuts a line into pieces at its spaces and punctuation. A drawn grid is mostly those, and cutting
-// it with regular expressions took as long as grading it.
+// Cuts a line into pieces at its spaces and punctuation. A drawn grid is mostly those, and can take
+// as long to read as to grade, so this is written for speed.
+import { CELL_COUNT } from '../../engine/units.js';
 
 const CELL = 1;
 const LETTER = 2;
@@ -84,4 +85,15 @@ export function cellsOfTable(text) {
   }
   const isBetweenBars = /^\s*[|│┃║].*[|│┃║]\s*$/.test(text);
   return isBetweenBars ? cells.slice(1) : cells + (cell ?? '_');
+}
+
+const BOARD_BYTES = Buffer.alloc(CELL_COUNT);
+const BYTES_BY_CELL = Buffer.alloc(256, '.');
+BYTES_BY_CELL.write('0123456789', '0'.charCodeAt(0));
+
+/** The 81 cells of a board, with a dot in place of every other mark for an empty cell. */
+export function withDots(cells) {
+  const length = BOARD_BYTES.write(cells, 'latin1');
+  for (let at = 0; at < length; at++) BOARD_BYTES[at] = BYTES_BY_CELL[BOARD_BYTES[at]];
+  return BOARD_BYTES.toString('latin1', 0, length);
 }

@@ -75,6 +75,7 @@ const row = (cells, mayBeTitle = false) => ({ kind: 'row', cells, mayBeTitle });
 /** A line with no board and no plain row: a title, a row among words, or something broken. */
 function readOtherLine(line) {
   const text = line.replace(COMMENT_AT_END, '').trim();
+  if (!/[\d.·_]/.test(text)) return { kind: 'title' };
   if (ROUNDED_BOARD.test(text)) return broken('a spreadsheet has rounded the board to a number');
   if (BARE_NUMBER.test(text)) return { kind: 'number', digits: text };
 
@@ -96,7 +97,7 @@ function readOtherLine(line) {
   if (pieces.length === ROW_LENGTH && cellPieces.length === ROW_LENGTH - 1 && WORD.test(text)) {
     return broken(`"${pieces.find((piece) => !isCells(piece))}" is not a digit or an empty cell`);
   }
-  if (WORD.test(text) || !/[\d.]/.test(text)) return { kind: 'title' };
+  if (WORD.test(text)) return { kind: 'title' };
 
   // A row with a slip in it keeps its place, so that the rows around it are not miscounted.
   const characters = pieces.join('');

@@ -20,7 +20,7 @@ const MOST_ROWS_HELD = 100 * ROW_COUNT;
 // The labels of nine rows or columns, in order.
 const NUMBERING = /^(123456789|012345678|ABCDEFGH[IJ])$/i;
 // Only dashes, underscores or stars: either a rule or an empty row.
-const STROKES = /^([-_*])\1+$/;
+const STROKES = /^(?:-+|_+|\*+)$/;
 
 const givensOf = (rows) => withDots(rows.map(({ cells }) => cells).join(''));
 const isStrokes = ({ cells }) => STROKES.test(cells);

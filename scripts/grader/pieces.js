@@ -1,6 +1,7 @@
 // Cuts a line into pieces at its spaces and punctuation. A drawn grid is mostly those, and can take
 // as long to read as to grade, so this is written for speed.
 import { CELL_COUNT } from '../../engine/units.js';
+import { range } from '../../utils/collections.js';
 
 const CELL = 1;
 const LETTER = 2;
@@ -14,12 +15,11 @@ function kindOf(character) {
   return /[\p{L}\p{M}\p{N}]/u.test(character) ? LETTER : DIVIDER;
 }
 
+const [SPACE_CODE, ONE_CODE, NINE_CODE] = Buffer.from(' 19');
 const KINDS_BY_CODE = new Uint8Array(2 ** 16);
 
-function kindAt(text, index) {
-  const code = text.charCodeAt(index);
-  return (KINDS_BY_CODE[code] ||= kindOf(text[index]));
-}
+const kindOfCode = (code) => (KINDS_BY_CODE[code] ||= kindOf(String.fromCharCode(code)));
+const kindAt = (text, index) => kindOfCode(text.charCodeAt(index));
 
 /** The first character that is neither a digit nor a mark for an empty cell; or null. */
 export function firstNonCell(text) {
@@ -30,6 +30,20 @@ export function firstNonCell(text) {
 }
 
 export const isCells = (text) => firstNonCell(text) === null;
+
+const ROW_CODES = range(9);
+
+/** A short cut for most lines of a grid: nine cells with only spaces, bars or commas. Else null. */
+export function cellsOfPlainRow(text) {
+  let count = 0;
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    if (code === SPACE_CODE || kindOfCode(code) === COLUMN_END) continue;
+    if (kindOfCode(code) !== CELL || count === ROW_CODES.length) return null;
+    ROW_CODES[count++] = code;
+  }
+  return count === ROW_CODES.length ? String.fromCharCode(...ROW_CODES) : null;
+}
 
 /** The text without its spaces and punctuation. */
 export function charactersOf(text) {
@@ -69,17 +83,18 @@ export function fieldsOf(text, belongTogether) {
   return field === '' ? fields : [...fields, field];
 }
 
-/** The cells of a line such as `5,3,,,7`, with `_` for a blank; null if a column has two. */
+/** The cells of a line such as `5,3,,,7`, with `_` for a blank; null for any other kind. */
 export function cellsOfTable(text) {
   let cells = '';
   let cell = null;
   for (let index = 0; index < text.length; index++) {
-    const kind = kindAt(text, index);
+    const code = text.charCodeAt(index);
+    const kind = kindOfCode(code);
     if (kind === COLUMN_END) {
       cells += cell ?? '_';
       cell = null;
     } else if (kind !== DIVIDER) {
-      if (cell !== null) return null;
+      if (cell !== null || code < ONE_CODE || code > NINE_CODE) return null;
       cell = text[index];
     }
   }

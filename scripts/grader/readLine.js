@@ -2,7 +2,14 @@
 // only cut a line into pieces, and pieces of equal length that make 81 cells are a board. Nine
 // cells are a row of one. Words are passed over, unless they stand beside the remains of a board.
 import { CELL_COUNT } from '../../engine/units.js';
-import { cellsOfTable, charactersOf, fieldsOf, firstNonCell, isCells } from './pieces.js';
+import {
+  cellsOfPlainRow,
+  cellsOfTable,
+  charactersOf,
+  fieldsOf,
+  firstNonCell,
+  isCells,
+} from './pieces.js';
 
 export const ROW_LENGTH = 9;
 
@@ -123,9 +130,11 @@ function readBoards(text) {
 }
 
 function readContent(text) {
-  if (DIGITS_AS_DECIMALS.test(text)) return readContent(text.replaceAll('.0', ''));
   const boards = text.length >= CELL_COUNT && readBoards(text);
   if (boards) return boards;
+
+  const table = cellsOfTable(text);
+  if (table?.length === ROW_LENGTH) return row(table);
 
   const characters = charactersOf(text);
   const labelLength = characters.length - ROW_LENGTH;
@@ -133,7 +142,6 @@ function readContent(text) {
     if (isCells(characters.slice(labelLength)) && !RULE_CROSSING.test(text)) return row(characters);
   }
 
-  const table = isFilled(characters) ? cellsOfTable(text) : null;
   if (table && isNearlyRow(table)) return row(table);
   if (RULE.test(characters)) return { kind: text.trim() === '' ? 'blank' : 'rule' };
   if (table?.length === CELL_COUNT) return { kind: 'boards', boards: [table] };
@@ -150,6 +158,10 @@ function readContent(text) {
  *   blank, rule, title
  */
 export function readLine(line) {
+  if (DIGITS_AS_DECIMALS.test(line)) return readLine(line.replaceAll('.0', ''));
+  const cells = cellsOfPlainRow(line);
+  if (cells) return row(cells);
+
   // This turns full-width digits into plain ones, and an editor's ellipsis back into three dots.
   const text = NON_ASCII.test(line) ? line.normalize('NFKC') : line;
   if (!COMMENT.test(text)) return readContent(text);

@@ -14,6 +14,8 @@ with 0 or . for an empty cell. Titles, comments, grid lines and other fields are
 
 const OPTIONS = { seconds: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } };
 
+// Larger chunks outlive the quick garbage collections, and pile up until a full one.
+const CHUNKS = { highWaterMark: 16 * 1024 };
 const LONGEST_LINE = 1_000_000;
 // A CR at the end of a chunk waits for the next, which may start with its LF.
 const LINE_END = /\r?\n|\r(?!$)/;
@@ -118,7 +120,9 @@ if (options.help) {
   // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
   const [file] = files;
   const input =
-    file === '-' ? process.stdin : createReadStream(resolve(process.env.INIT_CWD ?? '', file));
+    file === '-'
+      ? process.stdin
+      : createReadStream(resolve(process.env.INIT_CWD ?? '', file), CHUNKS);
   await gradeStream(input, options).catch((error) => {
     if (!error.syscall) throw error;
     complain(`Cannot read ${file}: ${READ_FAILURES[error.code] ?? error.message}.`);

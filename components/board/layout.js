@@ -7,7 +7,7 @@ export const FRAME_WIDTH = 2;
 const GRID = { least: 247, roomy: 400, most: 814 };
 const KEY_HEIGHT = { square: 48, most: 88 };
 const LABEL_SIZE = { least: 10, most: 12 };
-const PANEL_WIDTH = { least: 290, square: 304, roomy: 400, most: 560 };
+const PANEL_WIDTH = { square: 304, roomy: 400, most: 560 };
 
 // The title bar and the badges.
 const HEAD_HEIGHT = 52 + TOUCH_TARGET;
@@ -62,7 +62,7 @@ const wideLayout = ({ width, height, isLargeText }) => {
   const gap = clamp(width / 50, SPACE.sm, SPACE.xl);
   const margin = height > PANEL_WIDTH.most ? SPACE.xl : SPACE.xs;
   const across = width - 3 * gap;
-  const leastPanel = clamp(width / 3, PANEL_WIDTH.least, PANEL_WIDTH.roomy);
+  const leastPanel = clamp(width / 3, PANEL_WIDTH.square, PANEL_WIDTH.roomy);
   const grid = fitGrid(Math.min(height - 2 * margin, across - leastPanel));
   const panelWidth = Math.min(across - grid.gridSize, PANEL_WIDTH.roomy);
   const isFolded = isLargeText || panelWidth < PANEL_WIDTH.square;

@@ -41,8 +41,10 @@ test('a success rate is solved over solved, failed and abandoned', () => {
   player
     .does('startRun')
     .opens('depth-1')
+    .errs()
     .does('abandonStage')
     .opens('depth-1')
+    .errs()
     .does('abandonStage');
   player.solves('depth-1').does('endRun').passesStages(1);
   expect(successRates(player.saved.totals)).toEqual([

@@ -1,6 +1,6 @@
 // Import this with no extension, or the bundler will not take its .web.js twin for the web.
 import { Pressable, StyleSheet } from 'react-native';
-import { pressOnce } from '../services/touch/strayTaps.js';
+import { pressOnce, touchLanded } from '../services/touch/strayTaps.js';
 
 /**
  * Every view that can be pressed. With `dims`, it shows the press. With `repeats`, quick taps on it
@@ -9,6 +9,7 @@ import { pressOnce } from '../services/touch/strayTaps.js';
 const TapArea = ({ dims, repeats, onPress, style, ...rest }) => (
   <Pressable
     android_disableSound
+    onTouchStart={touchLanded}
     onPress={(event) =>
       pressOnce(() => onPress(event), event?.nativeEvent.changedTouches?.[0], repeats)
     }

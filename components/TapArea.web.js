@@ -1,7 +1,7 @@
 // The web's Pressable renders again for each of hover, focus and press. Here the browser does that
 // work alone: public/index.html dims what is pressed.
 import { StyleSheet, View } from 'react-native';
-import { pressOnce } from '../services/touch/strayTaps.js';
+import { pressOnce, touchLanded } from '../services/touch/strayTaps.js';
 
 const PRESSING_KEYS = ['Enter', ' '];
 
@@ -20,6 +20,7 @@ const TapArea = ({ role, dims, repeats, disabled, onPress, style, ...rest }) => 
     role={role}
     aria-disabled={disabled}
     dataSet={dims && !disabled ? { dims } : undefined}
+    onPointerDown={touchLanded}
     onClick={
       disabled ? undefined : (click) => pressOnce(() => onPress(click), pointOf(click), repeats)
     }

@@ -7,10 +7,15 @@ const BOUNCE_REACH = 32;
 
 let lastPress = null;
 
+/** A bounce is known by when it lands, however long it then rests on the glass. */
+export const touchLanded = () => {
+  if (lastPress) lastPress.nextTouchAt = performance.now();
+};
+
 const isBounce = ({ pageX, pageY }, repeats) =>
   lastPress !== null &&
   !(repeats && lastPress.repeats) &&
-  performance.now() < lastPress.guardedUntil &&
+  (lastPress.nextTouchAt ?? performance.now()) < lastPress.guardedUntil &&
   Math.hypot(pageX - lastPress.pageX, pageY - lastPress.pageY) < BOUNCE_REACH;
 
 /**

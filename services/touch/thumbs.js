@@ -2,7 +2,7 @@
 // and would lose a key that one thumb presses while the other is still on its cell.
 //
 // A control is known by its `onPress(isHeld)`, and a finger is `{ id, pageX, pageY }`.
-import { pressOnce } from './strayTaps.js';
+import { pressOnce, touchLanded } from './strayTaps.js';
 
 const HOLD_MS = 450;
 
@@ -31,6 +31,7 @@ export const fingerDown = (onPress, finger, isOnlyFinger) => {
   if (isOnlyFinger) forgetFinger();
   if (waiting?.finger.id === finger.id) return;
   if (waiting) answer(false);
+  touchLanded();
   waiting = { onPress, finger, holdTimer: setTimeout(() => answer(true), HOLD_MS) };
 };
 

@@ -17,6 +17,12 @@ export const monthOf = (date) => date.slice(0, 7);
 
 export const dayOfMonth = (date) => Number(date.slice(8));
 
+/** `Date` rolls 31 November over to 1 December. Only days after the 28th need that slower test. */
+export const isDate = (text) =>
+  typeof text === 'string' &&
+  DATE_PATTERN.test(text) &&
+  (text.slice(8) <= '28' || new Date(text).getUTCDate() === dayOfMonth(text));
+
 /** A bare date parses as UTC midnight, so the count is the same in every zone. */
 export const daysSinceEpoch = (date) => Date.parse(date) / millisecondsInDay;
 

@@ -16,8 +16,8 @@ import { FLOURISH_MS } from './Flourish.js';
 
 /** A date that was completed earlier opens with no outcome, so its record supplies one. */
 const ResultAgain = ({ session, onClose }) => {
-  const saved = { dailies: useSaved('dailies'), log: useSaved('log') };
-  const outcome = session.outcome ?? recordedOutcome(saved, session.game.ref);
+  const dailies = useSaved('dailies');
+  const outcome = session.outcome ?? recordedOutcome({ dailies }, session.game.ref);
   return <Result session={{ ...session, outcome }} onClose={onClose} />;
 };
 

@@ -12,7 +12,8 @@ const outcome = (before, after, game, today) => {
   const { dailies } = after;
   const month = monthOf(game.ref);
   const isLate = isOverdue(game, today);
-  const hasEndedStreak = isLate && !currentStreak(dailies, today);
+  const hasEndedStreak =
+    isLate && game.ref === shiftDate(today, -1) && !currentStreak(dailies, today);
   const uncounted = isLate ? 'late' : 'archive';
   return {
     verdict: game.ref === today ? 'counted' : uncounted,
@@ -29,8 +30,8 @@ export const DAILY = {
   isReached: (ref, _, today) => isPlayableDate(ref, today),
   isAhead: (ref, today) => ref > today,
   finalRecord: ({ dailies }, ref) => recordOf(dailies, ref),
-  bestTime: (saved, { ref }) => weekdayBest(saved, ref),
+  bestTime: ({ dailies }, { ref }) => weekdayBest(dailies, ref),
   afterSolve: ({ dailies }, solve) => ({ dailies: completeDate(dailies, solve) }),
-  hasCredited: ({ dailies }, { ref }) => Boolean(recordOf(dailies, ref)),
+  hasCredited: ({ dailies }, { ref }) => recordOf(dailies, ref)?.hintsUsed !== undefined,
   outcome,
 };

@@ -4,27 +4,16 @@
 //   completedOn      the local date of the solve
 //   timeMs           the time that it took
 //   countsForStreak  whether it was solved on its own date
-//   mistakes         the wrong digits entered; absent from records saved in format 1
-//   hintsUsed        the hints taken; absent likewise
+//   mistakes         the wrong digits entered; recovery adds it from the log where it is absent
+//   hintsUsed        the hints taken; likewise
 import { daysInMonth, monthOf } from '../../utils/dates.js';
 import { isBegun } from '../sudoku/game.js';
 import { dailyPuzzle, isPlayableDate } from './schedule.js';
 
 export const recordOf = (dailies, date) => dailies[monthOf(date)]?.[date];
 
-/** A completed date's time, mistakes and hints. What its record lacks comes from the log, if read. */
-export const scoreOf = ({ dailies, log }, date) => {
-  const record = recordOf(dailies, date);
-  const { mistakes, hintsUsed } =
-    record.hintsUsed === undefined
-      ? (log[monthOf(record.completedOn)]?.find(({ ref }) => ref === date) ?? record)
-      : record;
-  return { timeMs: record.timeMs, mistakes, hintsUsed };
-};
-
-/** The first completion stands for good, whatever the clock does later. */
+/** The first completion stands, whatever the clock does later. A solve adds only what it lacks. */
 export const completeDate = (dailies, { ref, date, timeMs, mistakes, hintsUsed }) => {
-  if (recordOf(dailies, ref)) return dailies;
   const record = {
     puzzleId: dailyPuzzle(ref).id,
     status: 'completed',
@@ -33,6 +22,7 @@ export const completeDate = (dailies, { ref, date, timeMs, mistakes, hintsUsed }
     countsForStreak: date === ref,
     mistakes,
     hintsUsed,
+    ...recordOf(dailies, ref),
   };
   const month = monthOf(ref);
   return { ...dailies, [month]: { ...dailies[month], [ref]: record } };

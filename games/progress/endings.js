@@ -13,7 +13,7 @@
 // A replay's has only the first three fields and the verdict.
 import { keyedBy, without } from '../../utils/collections.js';
 import { weekdayBest } from '../daily/bests.js';
-import { scoreOf } from '../daily/records.js';
+import { recordOf } from '../daily/records.js';
 import { streakOn } from '../daily/streak.js';
 import { MODE_RULES } from '../modes.js';
 import { logSolve } from '../stats/log.js';
@@ -66,10 +66,11 @@ export const settleSolve = (before, game, puzzle, { now, today }) => {
 };
 
 /** The Outcome of a date that was completed earlier, to show its result again. */
-export const recordedOutcome = (saved, date) => {
-  const streak = streakOn(saved.dailies, date);
+export const recordedOutcome = ({ dailies }, date) => {
+  const { timeMs, mistakes, hintsUsed } = recordOf(dailies, date);
+  const streak = streakOn(dailies, date);
   return {
-    ...ranked(scoreOf(saved, date), weekdayBest(saved, date)),
+    ...ranked({ timeMs, mistakes, hintsUsed }, weekdayBest(dailies, date)),
     verdict: streak ? 'counted' : 'archive',
     streak,
     endedStreak: 0,

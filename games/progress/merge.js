@@ -30,6 +30,7 @@ const mergeTables = (ours, theirs, choose) =>
 
 const betterDaily = (ours, theirs) => {
   if (ours.countsForStreak !== theirs.countsForStreak) return ours.countsForStreak ? ours : theirs;
+  if (!ours.hintsUsed !== !theirs.hintsUsed) return ours.hintsUsed ? theirs : ours;
   return theirs.timeMs < ours.timeMs ? theirs : ours;
 };
 
@@ -55,8 +56,9 @@ const isInPlay = (saved, ref) => {
 /** Their run replaces ours if it is as deep, is not one that we have ended, and costs us no board. */
 const mergeEndless = (ours, theirs, newSolves) => {
   const [ourRun, theirRun] = [ours.endless, theirs.endless];
-  const isNew =
-    theirRun.runsStarted > ourRun.runsStarted || newSolves.some(({ mode }) => mode === 'endless');
+  const isFurtherOn =
+    (theirRun.runsStarted - ourRun.runsStarted || theirRun.currentDepth - ourRun.currentDepth) > 0;
+  const isNew = isFurtherOn || newSolves.some(({ mode }) => mode === 'endless');
   const isOursWorthMore =
     ourRun.runActive &&
     (ourRun.currentDepth > theirRun.currentDepth || isInPlay(ours, stageRef(ourRun.currentDepth)));
@@ -92,11 +94,12 @@ const newSolvesOf = (ours, theirs) => {
 };
 
 /** The scores weigh recent solves most, so the two histories are replayed in order of date. */
-const mergeProfile = (ours, newSolves, at) => {
+const mergeProfile = (ours, theirs, newSolves, at) => {
   if (newSolves.length === 0) return ours.profile;
   const solves = [...loggedSolves(ours.log), ...newSolves];
   solves.sort((a, b) => (a.date > b.date) - (a.date < b.date));
-  return { ...profileAfter(solves, at), lastSerial: newSolves.at(-1).serial };
+  const profile = ours.profile.lastSerial === 0 ? theirs.profile : profileAfter(solves, at);
+  return { ...profile, lastSerial: newSolves.at(-1).serial };
 };
 
 /** Our settings and entitlement stay. `ours` must hold its whole log. */
@@ -118,7 +121,7 @@ export const mergeProgress = (ours, theirs, now) => {
     endless,
     log: logSolves(ours.log, newSolves),
     totals: mergeTotals(ours.totals, theirs.totals),
-    profile: mergeProfile(ours, newSolves, at),
+    profile: mergeProfile(ours, theirs, newSolves, at),
   };
   // Recovery works out the totals, streak and badges of the joined history.
   return keepUnchanged(ours, recover(joined, at));
@@ -146,7 +149,8 @@ const redoChanges = (table, before, after, isWanted = () => true) => {
 
 /** Adds to freshly `loaded` progress the unsaved play that turned `before` into `after`. */
 export const withUnsaved = (loaded, before, after, now) => {
-  const timeOn = (ref, { games }) => games[ref]?.elapsedMs ?? 0;
+  // A board that was only looked at, however long, is behind any that holds a move.
+  const timeOn = (ref, saved) => (isInPlay(saved, ref) ? saved.games[ref].elapsedMs : -1);
   const isFurthestHere = (ref) =>
     timeOn(ref, loaded) <= Math.max(timeOn(ref, before), timeOn(ref, after));
   const unlessChangedElsewhere = (part) =>

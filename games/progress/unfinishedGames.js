@@ -1,6 +1,6 @@
 // The unfinished games, by ref.
-import { digitAt } from '../../engine/candidates.js';
 import { puzzleOf } from '../modes.js';
+import { holdsGivens } from '../sudoku/board.js';
 
 export const BOARDS_WITH_UNDO = 8;
 
@@ -20,10 +20,5 @@ export const trimHistories = (games, openedRef) => {
 /** The saved game, unless it is of another puzzle: an endless ref outlives its run. */
 export const unfinishedGame = (saved, ref) => {
   const game = saved.games[ref];
-  if (!game) return undefined;
-  const { givens } = puzzleOf(ref, saved);
-  const fits = [...givens].every(
-    (given, cell) => !digitAt(givens, cell) || given === game.cells[cell],
-  );
-  return fits ? game : undefined;
+  return game && holdsGivens(game.cells, puzzleOf(ref, saved)) ? game : undefined;
 };

@@ -12,6 +12,9 @@ export const emptyCount = (board) => countOf(board, 0);
 /** As people count: from 1. */
 export const positionOf = (cell) => ({ row: rowOf(cell) + 1, column: columnOf(cell) + 1 });
 
+export const holdsGivens = (board, { givens }) =>
+  [...givens].every((given, cell) => given === '0' || given === board[cell]);
+
 export const correctDigits = (board, { solution }) =>
   [...board].map((digit, cell) => (digit === solution[cell] ? digit : 0)).join('');
 

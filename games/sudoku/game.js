@@ -1,22 +1,23 @@
 // A Game is one board in play, as it is saved:
-//   id         unique; its solve keeps it
-//   mode, ref  which board it is (../modes.js)
-//   cells      81 digits, givens included, with 0 for an empty cell
-//   notes      for each cell, the mask of its pencil marks
-//   struck     for each cell, the mask of digits ruled out by removing their note or by a hint.
-//              A note that was never written rules nothing out.
-//   isNoting   whether the keys write notes
-//   lastHint   { key, page }: the hint that was last counted and how far it was read; or null
-//   mistakes   wrong digits entered, which undo does not refund
-//   notesUsed  pencil marks written
-//   hintsUsed  hints counted
-//   elapsedMs  time played
-//   history    a group of Moves for each action, which one undo reverts together
-//   undone     the groups that redo can bring back
-//   state      active, solved, failed or abandoned
-//   startedAt  when it was opened first
-//   startedOn  the local date of that
-//   playedAt   when it changed last
+//   id            unique; its solve keeps it
+//   mode, ref     which board it is (../modes.js)
+//   cells         81 digits, givens included, with 0 for an empty cell
+//   notes         for each cell, the mask of its pencil marks
+//   struck        for each cell, the mask of digits ruled out by a removed note or by a hint.
+//                 A note that was never written rules nothing out.
+//   isNoting      whether the keys write notes
+//   lastHint      { key, page }: the hint that was last counted and how far it was read; or null
+//   hintedStrike  the cell whose struck answer a hint last pointed out, or null
+//   mistakes      wrong digits entered, which undo does not refund
+//   notesUsed     pencil marks written
+//   hintsUsed     hints counted
+//   elapsedMs     time played
+//   history       a group of Moves for each action, which one undo reverts together
+//   undone        the groups that redo can bring back
+//   state         active, solved, failed or abandoned
+//   startedAt     when it was opened first
+//   startedOn     the local date of that
+//   playedAt      when it changed last
 //
 // A Move is one change to one cell:
 //   cell           0 to 80
@@ -41,6 +42,7 @@ export const newGame = ({ mode, ref, puzzle }, { id, now, today }) => ({
   struck: Array(CELL_COUNT).fill(0),
   isNoting: false,
   lastHint: null,
+  hintedStrike: null,
   mistakes: 0,
   elapsedMs: 0,
   history: [],

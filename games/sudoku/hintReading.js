@@ -2,26 +2,33 @@
 const PAGES_PER_STEP = 2;
 
 /** Two hints with one key tell the player the same. */
-const keyOf = ({ struckCell, steps }) =>
-  steps?.map(({ technique, cells, digits }) => `${technique} ${digits} in ${cells}`).join('; ') ??
-  `struck in ${struckCell}`;
+const keyOf = ({ steps }) =>
+  steps.map(({ technique, cells, digits }) => `${technique} ${digits} in ${cells}`).join('; ');
 
-/**
- * Gives the `game` and the `hint` with its `page`. A hint is counted once, and opens again where it
- * was left. A wrong digit is marked on the grid already, so pointing at it is free.
- */
-export const startReading = (game, found) => {
-  if (found.wrongCell !== undefined) return { game, hint: { ...found, page: 0 } };
-  const key = keyOf(found);
-  if (game.lastHint?.key === key) return turnToPage(game, found, game.lastHint.page);
-  return turnToPage({ ...game, hintsUsed: game.hintsUsed + 1 }, found, 0);
-};
+const counted = (game) => ({ ...game, hintsUsed: game.hintsUsed + 1 });
 
 export const lastPageOf = ({ steps }) => (steps ? steps.length * PAGES_PER_STEP - 1 : 0);
 
 export const turnToPage = (game, hint, wanted) => {
   const page = Math.max(0, Math.min(wanted, lastPageOf(hint)));
-  return { game: { ...game, lastHint: { key: keyOf(hint), page } }, hint: { ...hint, page } };
+  const read = hint.steps ? { ...game, lastHint: { key: keyOf(hint), page } } : game;
+  return { game: read, hint: { ...hint, page } };
+};
+
+/**
+ * Gives the `game` and the `hint` with its `page`. A hint is counted once, and opens again where it
+ * was left. A wrong digit is marked on the grid already, so pointing at it is free.
+ */
+export const startReading = (game, hint) => {
+  const { steps, struckCell } = hint;
+  if (steps) {
+    const isKnown = game.lastHint?.key === keyOf(hint);
+    return isKnown
+      ? turnToPage(game, hint, game.lastHint.page)
+      : turnToPage(counted(game), hint, 0);
+  }
+  const isFree = struckCell === undefined || struckCell === game.hintedStrike;
+  return turnToPage(isFree ? game : { ...counted(game), hintedStrike: struckCell }, hint, 0);
 };
 
 export const placeInHint = ({ page }) => ({

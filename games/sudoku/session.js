@@ -114,7 +114,8 @@ const chooseDigit = (session, { digit, elapsedMs }) =>
     : { ...session, ...NO_SELECTION, chosenDigit: digit, tappedAtMs: elapsedMs };
 
 const pressDigit = (session, action, rules) => {
-  if (rules.digitFirst) return chooseDigit(session, action);
+  const isNoteOnCell = action.asNote && session.game.cells[session.selected] === '0';
+  if (rules.digitFirst && !isNoteOnCell) return chooseDigit(session, action);
   if (session.selected === null) return { ...session, litDigit: action.digit };
   return write(session, { ...action, cell: session.selected }, rules);
 };

@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { CELL_COUNT } from '../../engine/units.js';
 import { modeOf, puzzleOf } from '../../games/modes.js';
+import { holdsGivens } from '../../games/sudoku/board.js';
 import { range } from '../../utils/collections.js';
 import {
   between,
@@ -46,6 +47,7 @@ const game = fields({
   struck: v.optional(masks, () => Array(CELL_COUNT).fill(0)),
   isNoting: v.optional(flag, false),
   lastHint: v.optional(v.nullable(fields({ key: v.string(), page: count })), null),
+  hintedStrike: v.optional(v.nullable(count), null),
   mistakes: count,
   elapsedMs: duration,
   history: moveGroups,
@@ -58,13 +60,11 @@ const game = fields({
   hintsUsed: count,
 });
 
-const CELLS = range(CELL_COUNT);
-
 const isUnfinishedPlayOf = ({ cells, history, undone }, puzzle) => {
   const { givens } = puzzle;
   const leavesGivens = (group) => group.every(({ cell }) => givens[cell] === '0');
   return (
-    CELLS.every((cell) => givens[cell] === '0' || givens[cell] === cells[cell]) &&
+    holdsGivens(cells, puzzle) &&
     history.every(leavesGivens) &&
     undone.every(leavesGivens) &&
     // Reading `solution` runs the solver, so only a full board is compared with it.

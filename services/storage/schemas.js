@@ -9,7 +9,7 @@ import { MODES, modeOf } from '../../games/modes.js';
 import { SCORES } from '../../games/stats/profile.js';
 import { TIME_BANDS, solveCounts } from '../../games/stats/totals.js';
 import { keyedBy } from '../../utils/collections.js';
-import { monthOf } from '../../utils/dates.js';
+import { isDate, monthOf } from '../../utils/dates.js';
 import { isTable } from '../../utils/json.js';
 import {
   bestTime,
@@ -23,7 +23,6 @@ import {
   flag,
   instant,
   isCount,
-  isDate,
   isDuration,
   isMonth,
   mode,

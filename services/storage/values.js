@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { TECHNIQUE_IDS } from '../../engine/ladder.js';
 import { MODES } from '../../games/modes.js';
 import { keyedBy } from '../../utils/collections.js';
-import { DATE_PATTERN, dayOfMonth } from '../../utils/dates.js';
+import { DATE_PATTERN, isDate } from '../../utils/dates.js';
 
 // Beyond any lifetime of play, and small enough that sums and products stay exact.
 const MAX_COUNT = 2 ** 30;
@@ -13,12 +13,6 @@ const isBetween = (value, low, high) => Number.isInteger(value) && value >= low 
 export const isCount = (value) => isBetween(value, 0, MAX_COUNT);
 export const isDuration = (value) => isBetween(value, 0, MAX_MS);
 export const isMonth = (text) => DATE_PATTERN.test(`${text}-01`);
-
-/** `Date` rolls 31 November over to 1 December. Only days after the 28th need that slower test. */
-export const isDate = (text) =>
-  typeof text === 'string' &&
-  DATE_PATTERN.test(text) &&
-  (text.slice(8) <= '28' || new Date(text).getUTCDate() === dayOfMonth(text));
 
 // Unlike `v.object`, this keeps fields that it does not know, which a later release may have added.
 export const fields = v.looseObject;

@@ -5,7 +5,7 @@ import { recordOf } from '../../daily/records.js';
 import { stageRef } from '../../endless/stages.js';
 import { loggedSolves } from '../../stats/log.js';
 import { solveCounts } from '../../stats/totals.js';
-import { mergeProgress } from '../merge.js';
+import { mergeProgress, withUnsaved } from '../merge.js';
 import { isConsistent } from '../recovery.js';
 
 const merged = (ours, theirs) => mergeProgress(ours.saved, theirs.saved, ours.now);
@@ -175,4 +175,40 @@ test('a stage and a level that we began, and they solved, give way to what they 
   const theirs = copyOf(ours).solves('depth-1').opens('depth-2').errs();
   const { games, endless } = theirs.solves('p1-l1').opens('p1-l1').errs().saved;
   expect(merged(ours, theirs)).toMatchObject({ games, endless });
+});
+
+test('a deep run that gave way to a stage begun here arrives once that run is ended', () => {
+  const theirs = new Player().buysPremium().passesStages(5);
+  const ours = new Player().does('startRun').opens('depth-1').errs();
+  const later = new Player({ saved: merged(ours, theirs) });
+  expect(later.saved.endless.currentDepth).toBe(1);
+  expect(merged(later.does('endRun'), theirs).endless).toMatchObject({
+    currentDepth: 6,
+    runActive: true,
+  });
+});
+
+test('a date solved without a hint beats a faster solve with one', () => {
+  const [unhinted, hinted] = [
+    new Player().solves(),
+    new Player().opens().takesHint().finishes(9000),
+  ];
+  for (const both of [merged(unhinted, hinted), merged(hinted, unhinted)]) {
+    expect(both.dailies).toEqual(unhinted.saved.dailies);
+  }
+});
+
+test('a new device takes the scores as they are, even where the log has lost a month', () => {
+  const { saved } = new Player().solvesOn('2026-12-30', '2026-12-31', '2027-01-01');
+  const theirs = { saved: { ...saved, log: { '2027-01': saved.log['2027-01'] } } };
+  const { focus, logic, memory } = saved.profile;
+  expect(merged(new Player(), theirs).profile).toMatchObject({ focus, logic, memory });
+});
+
+test('a long look at a board that could not be read does not replace the moves on it', () => {
+  const loaded = new Player().opens().thinks(60_000).fillsAllBut(5).saved;
+  const player = new Player().opens().thinks(70_000);
+  const before = player.saved;
+  player.does('saveTimePlayed', { gameId: player.game.id });
+  expect(withUnsaved(loaded, before, player.saved, player.now).games).toEqual(loaded.games);
 });

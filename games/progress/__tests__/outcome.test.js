@@ -3,6 +3,7 @@ import { datesEndingOn } from '../../../utils/dates.js';
 import { Player } from '../../__tests__/support/player.js';
 import { isMilestone, nextMilestone } from '../../daily/streak.js';
 import { recordedOutcome } from '../endings.js';
+import { recover } from '../recovery.js';
 
 const [MONDAY, NEXT_MONDAY, THIRD_MONDAY] = ['2026-12-07', '2026-12-14', '2026-12-21'];
 
@@ -43,7 +44,8 @@ describe('a best time', () => {
     player.opens(NEXT_MONDAY).does('openHint').does('dismiss').finishes(50_000);
     expect(player.session.outcome).toMatchObject({ hintsUsed: 1, isBestTime: false });
 
-    for (const saved of [player.saved, withBareRecords(player.saved)]) {
+    const upgradedLongAgo = { ...recover(withBareRecords(player.saved)), log: {} };
+    for (const saved of [player.saved, upgradedLongAgo]) {
       expect(winsTrophy(new Player({ saved }), THIRD_MONDAY, 200_000)).toBe(true);
     }
   });
@@ -90,8 +92,8 @@ describe('a result shown again', () => {
 
   test('takes what an older record lacks from the log, and otherwise claims nothing', () => {
     const saved = withBareRecords(played());
-    expect(recordedOutcome(saved, '2027-01-02').mistakes).toBe(2);
-    expect(recordedOutcome({ ...saved, log: {} }, '2027-01-02').mistakes).toBeUndefined();
+    expect(recordedOutcome(recover(saved), '2027-01-02').mistakes).toBe(2);
+    expect(recordedOutcome(recover({ ...saved, log: {} }), '2027-01-02').mistakes).toBeUndefined();
   });
 });
 
@@ -100,4 +102,15 @@ test('the milestones are a week, a month, every hundred days and every year', ()
     7, 30, 100, 200, 300, 365, 400, 500, 600, 700, 730,
   ]);
   expect([1, 7, 364].map(nextMilestone)).toEqual([7, 30, 365]);
+});
+
+test('a result shown again is not compared with solves that came after it', () => {
+  const player = new Player().solvesQuickly(undefined, 300_000);
+  player.at('2027-01-13T12:00Z').solvesQuickly(undefined, 480_000);
+  expect(recordedOutcome(player.saved, '2027-01-06').isBestTime).toBe(false);
+});
+
+test('a date begun weeks ago does not say that the streak before it has just ended', () => {
+  const player = new Player().solvesOn('2027-01-05').at('2027-01-06T12:00Z').opens().errs();
+  expect(player.at('2027-03-01T12:00Z').solves('2027-01-06').session.outcome.endedStreak).toBe(0);
 });

@@ -41,6 +41,12 @@ describe('a hint goes on from the player’s work', () => {
     expect(techniquesOf(player.does('openHint'))).toEqual([SINGLE]);
   });
 
+  test('a struck answer counts once, and the hint that it interrupted is not counted again', () => {
+    player.does('fillNotes').does('openHint').does('dismiss').notes(0, 8);
+    player.does('openHint').does('dismiss').takesHint();
+    expect(player.does('openHint').game.hintsUsed).toBe(2);
+  });
+
   test.each([
     ['writing the note again', () => player.notes(0, 8)],
     ['erasing the cell’s notes', () => player.does('erase')],

@@ -67,6 +67,11 @@ describe('with digit first', () => {
     expect(tapCell(cell, { asNote: true }).game.notes[cell]).toBe(bitOf(4));
   });
 
+  test('holding a key notes it in the selected cell, and leaves the choice as it was', () => {
+    tapCell(cell);
+    expect([tapKey(4, { asNote: true }).game.notes[cell], litDigit()]).toEqual([bitOf(4), 0]);
+  });
+
   test('the tap that leaves a hint writes nothing', () => {
     tapKey(4).does('openHint');
     expect(tapCell(cell).session).toMatchObject({ hint: null, game: { history: [] } });

@@ -50,7 +50,6 @@ test('a new device gets everything but the settings and the purchase', async () 
   await restore(await launch(disk), text);
   expect((await relaunch(disk)).player.saved).toEqual({
     ...old.saved,
-    profile: { ...old.saved.profile, updatedAt: '2027-01-06T12:00:00.000Z' },
     settings: NOTHING_SAVED.settings,
     entitlement: NOTHING_SAVED.entitlement,
   });

@@ -10,6 +10,7 @@ test('progress saved in format 1 opens whole', async () => {
   expect(player.streak).toBe(2);
   expect(player.saved).toMatchObject({
     settings: { theme: 'paper' },
+    dailies: { '2027-01': { '2027-01-05': { mistakes: 0, hintsUsed: 0 } } },
     levels: { 'p1-l1': { solved: true } },
     endless: { bestDepth: 3, runActive: true },
     entitlement: { lifetime: true },

@@ -5,9 +5,7 @@ import { TECHNIQUE_IDS } from '../engine/ladder.js';
 import { isPlayableDate } from '../games/daily/schedule.js';
 import { modeOf } from '../games/modes.js';
 import { readClock } from '../services/clock.js';
-import { DATE_PATTERN, datesOfMonth, monthOf } from '../utils/dates.js';
-
-const isDate = (text) => DATE_PATTERN.test(text) && datesOfMonth(monthOf(text)).includes(text);
+import { isDate } from '../utils/dates.js';
 
 const isRef = (text) => (modeOf(text) === 'daily' ? isDate(text) : Boolean(modeOf(text)));
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { packGivens, unpackGivens } from '../packing.js';
 
 const digit = fc.integer({ min: 1, max: 9 });

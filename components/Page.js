@@ -20,7 +20,6 @@ const Page = ({ header, footer, style, isText, scrollRef, children }) => {
 
   return (
     <LinearGradient colors={[colors.pageTop, colors.pageBottom]} style={[styles.fill, safeArea]}>
-      <UnsavedNotice />
       {header && <View style={styles.column}>{header}</View>}
       <ScrollView
         ref={scrollRef}
@@ -33,6 +32,8 @@ const Page = ({ header, footer, style, isText, scrollRef, children }) => {
         {children}
       </ScrollView>
       {footer && <View style={styles.column}>{footer}</View>}
+      {/* At the foot, so that nothing moves under a finger when it appears. */}
+      <UnsavedNotice />
     </LinearGradient>
   );
 };

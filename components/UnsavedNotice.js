@@ -10,7 +10,7 @@ import Touchable from './Touchable.js';
 // The bar never scrolls away, so at the largest text it must still leave room to play.
 const MAX_TEXT_SIZE = 20;
 
-/** A bar at the top of each page and sheet while some progress is only in memory. */
+/** A bar on each page and sheet while some progress is only in memory. */
 const UnsavedNotice = () => {
   const styles = useStyles();
   const { t } = useLocale();

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { levelPuzzle } from '../games/campaign/packs.js';
 import { dailyPuzzle } from '../games/daily/schedule.js';
-import { taughtPlayer, test } from './support/app.js';
+import { appOn, taughtPlayer, test } from './support/app.js';
 
 const puzzle = dailyPuzzle('2027-01-06');
 const CELL = puzzle.givens.indexOf('0');
@@ -92,4 +92,18 @@ test.describe('from a plain static server, with no service worker', () => {
       await expect(app.element('month-title')).toHaveText('January 2027');
     }
   });
+});
+
+test('the browser’s Back goes Home from a level over which a lesson opened', async ({
+  app,
+  browser,
+}) => {
+  const page = await browser.newPage();
+  const newcomer = appOn(page, app.url);
+  await newcomer.launch();
+  await newcomer.tap('home-continue', 'lesson-done');
+  await expect(page).toHaveURL(`${app.url}?board=p1-l1`);
+  await page.goBack();
+  await expect(newcomer.element('home-daily')).toBeVisible();
+  await page.close();
 });

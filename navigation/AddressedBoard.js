@@ -13,7 +13,7 @@ const Opener = ({ route, navigation, setIsOpened }) => {
   useEffect(() => {
     // A tab that was left on yesterday's result is reloaded for today's board, which Home offers.
     if (isFinished) {
-      navigation.popToTop();
+      navigation.goBack();
     } else {
       openBoard({ ref });
       setIsOpened(true);

@@ -27,7 +27,10 @@ const Board = ({ session }) => {
   const isNewTechnique = !useSaved('settings').seenLessons.includes(technique);
   const opensLesson = isNewTechnique && MODE_VIEWS[game.mode].opensLesson;
   useEffect(() => {
-    if (opensLesson) navigation.navigate('Lesson', { technique });
+    if (!opensLesson) return undefined;
+    // A moment later, or a browser would give the Board and its lesson one entry in its history.
+    const timer = setTimeout(() => navigation.navigate('Lesson', { technique }));
+    return () => clearTimeout(timer);
   }, [navigation, opensLesson, technique]);
 
   return (

@@ -4,4 +4,6 @@ export const onBoardKey = () => () => {};
 
 export const followWithFocus = () => {};
 
+export const takeLostFocus = () => {};
+
 export const tabStopProps = () => null;

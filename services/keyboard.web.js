@@ -54,5 +54,10 @@ export const followWithFocus = (element) => {
   isArrowing = false;
 };
 
+/** A ref for a button that replaces the one which had the focus. */
+export const takeLostFocus = (element) => {
+  if (document.activeElement === document.body) element?.focus({ preventScroll: true });
+};
+
 /** The grid is one stop for the Tab key, not 81. */
 export const tabStopProps = (isStop) => ({ tabIndex: isStop ? 0 : -1 });

@@ -57,7 +57,13 @@ const BoardPage = ({ mode, boardRef, state, mistakeId, isPaused, play, onGiveUp,
   );
 
   return (
-    <Page style={[styles.page, layout.isWide && styles.wide, { gap: layout.gap }]}>
+    <Page
+      style={[
+        styles.page,
+        layout.isWide && [styles.wide, isLargeText && styles.fromTop],
+        { gap: layout.gap },
+      ]}
+    >
       {!layout.isWide && head}
       {isPaused && <PausedCover size={layout.gridSize} setPaused={play.setPaused} />}
       <Grid layout={layout} mistakeId={mistakeId} isHidden={isPaused} onSelect={play.selectCell} />
@@ -80,6 +86,8 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.xs,
   },
   wide: { flexDirection: 'row', justifyContent: 'center', paddingBottom: 0 },
+  // Large text makes the panel taller than the window, and a centred grid would be out of view.
+  fromTop: { alignItems: 'flex-start', paddingTop: SPACE.xs },
   // Takes back the title bar's own padding, so that its buttons line up with the badges.
   title: { marginHorizontal: -SPACE.sm },
   panel: { gap: SPACE.sm },

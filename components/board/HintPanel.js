@@ -6,6 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext.js';
 import { patternsShown } from '../../games/sudoku/hintReading.js';
 import useAnnouncement from '../../hooks/useAnnouncement.js';
 import useHintPage from '../../hooks/useHintPage.js';
+import { takeLostFocus } from '../../services/keyboard';
 import { SPACE } from '../../theme/spacing.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
@@ -137,6 +138,7 @@ const HintPanel = ({ hint, play, height }) => {
           />
         )}
         <Button
+          ref={takeLostFocus}
           testID="hint-next"
           isPrimary
           label={say(page.next)}

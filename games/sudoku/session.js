@@ -18,7 +18,7 @@
 import { bitOf, digitAt } from '../../engine/candidates.js';
 import { findHint, struckAfter } from '../../engine/hints.js';
 import { MODE_RULES } from '../modes.js';
-import { completeUnitsAt, stepFrom } from './board.js';
+import { completeUnitsAt, digitsLeft, stepFrom } from './board.js';
 import {
   cellOfGroup,
   eraseCell,
@@ -72,7 +72,9 @@ const place = (session, placement, { autoRemoveNotes, mistakeLimit }) => {
   }
   if (game.state === 'solved') return afterMove(session, game, 'solved', { cell, digit });
   const units = completeUnitsAt(game.cells, puzzle, cell);
-  return afterMove(session, game, units.length ? 'unit' : 'place', { cell, digit, units });
+  // A digit that is used up is let go, as one more tap with it could only be a mistake.
+  const next = digitsLeft(game.cells, puzzle)[digit - 1] ? session : { ...session, chosenDigit: 0 };
+  return afterMove(next, game, units.length ? 'unit' : 'place', { cell, digit, units });
 };
 
 const note = (session, cell, digit) => {
@@ -111,12 +113,11 @@ const selectCell = (session, { cell, asNote, elapsedMs }, rules) => {
 const chooseDigit = (session, { digit, elapsedMs }) =>
   digit === session.chosenDigit && isLettingGo(session, elapsedMs)
     ? { ...session, ...NO_SELECTION }
-    : { ...session, ...NO_SELECTION, chosenDigit: digit, tappedAtMs: elapsedMs };
+    : { ...session, chosenDigit: digit, tappedAtMs: elapsedMs };
 
 const pressDigit = (session, action, rules) => {
-  const isNoteOnCell = action.asNote && session.game.cells[session.selected] === '0';
-  if (rules.digitFirst && !isNoteOnCell) return chooseDigit(session, action);
-  if (session.selected === null) return { ...session, litDigit: action.digit };
+  if (rules.digitFirst && !action.asNote) return chooseDigit(session, action);
+  if (session.selected === null) return { ...session, litDigit: action.digit, chosenDigit: 0 };
   return write(session, { ...action, cell: session.selected }, rules);
 };
 

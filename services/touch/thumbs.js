@@ -42,6 +42,6 @@ export const fingerMoved = ({ id, pageX, pageY }) => {
   }
 };
 
-export const fingerUp = ({ id }) => {
-  if (waiting?.finger.id === id) answer(false);
+export const fingerUp = ({ id, countsAsHeld = false }) => {
+  if (waiting?.finger.id === id) answer(countsAsHeld);
 };

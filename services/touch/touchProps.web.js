@@ -17,7 +17,7 @@ export const touchProps = (onPress) => ({
   onPointerMove: (event) => fingerMoved(fingerOf(event)),
   onPointerUp: (event) => {
     lastLift = { onPress, at: event.timeStamp };
-    fingerUp(fingerOf(event));
+    fingerUp({ ...fingerOf(event), countsAsHeld: event.shiftKey });
   },
   onPointerCancel: forgetFinger,
   // Spares the browser the mouse events and the click that it would make of the touch.
@@ -27,9 +27,9 @@ export const touchProps = (onPress) => ({
   // A long touch is a hold, not a call for the browser's menu.
   onContextMenu: (event) => event.preventDefault(),
   // A keyboard or a screen reader clicks with no touch. A mouse's click has been answered.
-  onPress: ({ timeStamp }) => {
+  onPress: ({ timeStamp, shiftKey }) => {
     const isAnswered =
       lastLift?.onPress === onPress && timeStamp - lastLift.at < LONGEST_CLICK_DELAY_MS;
-    if (!isAnswered) onPress(false);
+    if (!isAnswered) onPress(shiftKey);
   },
 });

@@ -72,6 +72,23 @@ describe('with digit first', () => {
     expect([tapKey(4, { asNote: true }).game.notes[cell], litDigit()]).toEqual([bitOf(4), 0]);
   });
 
+  test('a key held with no cell selected is not chosen, so the next tap writes nothing', () => {
+    tapKey(4);
+    tapKey(5, { asNote: true });
+    expect(tapCell(cell).game.history).toEqual([]);
+  });
+
+  test('a digit is let go once all nine of it are placed', () => {
+    tapKey(5);
+    for (const each of player.openCells) if (player.answerAt(each) === 5) tapCell(each);
+    expect(tapCell(player.openCells[0]).game.mistakes).toBe(0);
+  });
+
+  test('choosing a digit keeps the place that the arrows had reached', () => {
+    tapCell(other);
+    expect(tapKey(4).session.selected).toBe(other);
+  });
+
   test('the tap that leaves a hint writes nothing', () => {
     tapKey(4).does('openHint');
     expect(tapCell(cell).session).toMatchObject({ hint: null, game: { history: [] } });

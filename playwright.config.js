@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 180_000,
   fullyParallel: true,
+  // The tests mostly wait between taps, so even two cores can run this many.
+  workers: 3,
   reporter: 'list',
   use: {
     launchOptions: chromiumOptions,

@@ -72,7 +72,6 @@ const LessonScreen = ({ navigation, route }) => {
         icon="chevron-left"
         label={t('common.previous')}
         disabled={shown === 0}
-        repeats
         onPress={() => turn(-1)}
       />
       <Button
@@ -89,7 +88,6 @@ const LessonScreen = ({ navigation, route }) => {
           isPrimary
           isCompact
           label={t('common.next')}
-          repeats
           onPress={() => turn(1)}
           style={styles.next}
         />

@@ -35,7 +35,7 @@ const useMoveFeedback = (event) => {
   }, [sound]);
 
   useEffect(() => {
-    if (event === answered.current || !FEEDBACK[event?.kind]) return;
+    if (!event || event === answered.current) return;
     answered.current = event;
     const { kind, cell, digit, count } = event;
     const { cue, words, namesCell } = FEEDBACK[kind];

@@ -3,7 +3,7 @@ import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext.js';
 import { useIsPremium } from '../../contexts/PremiumContext.js';
-import { mistakeLimitOf } from '../../games/modes.js';
+import { freeMistakesLeft, mistakeLimitOf } from '../../games/modes.js';
 import { clockText } from '../../utils/durations.js';
 import Label from '../Label.js';
 import Row from '../Row.js';
@@ -23,8 +23,7 @@ const Mistakes = ({ mode, mistakes, hasFailed }) => {
   const { t } = useLocale();
   const limit = mistakeLimitOf(mode, useIsPremium());
   const isLimited = limit < Infinity;
-  // A game begun with Premium can be past the limit, and then has one mistake left.
-  const counted = hasFailed ? limit : Math.min(mistakes, limit - 1);
+  const counted = isLimited && limit - (hasFailed ? 0 : freeMistakesLeft({ mode, mistakes }));
   const spoken = isLimited
     ? t('spoken.mistakesLimited', { mistakes: counted, limit })
     : t('spoken.mistakesUnlimited', { mistakes });

@@ -2,8 +2,8 @@ import { useLocale } from '../../contexts/LocaleContext.js';
 import { useSaved } from '../../contexts/ProgressContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { isBoss, isReached, progressOf } from '../../games/campaign/levels.js';
-import { levelPuzzle, parseLevelRef } from '../../games/campaign/packs.js';
-import { isBegun } from '../../games/sudoku/game.js';
+import { parseLevelRef } from '../../games/campaign/packs.js';
+import { isInPlay } from '../../games/progress/unfinishedGames.js';
 import { themedStyles } from '../../hooks/themedStyles.js';
 import useOpenBoard from '../../hooks/useOpenBoard.js';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/spacing.js';
@@ -19,12 +19,12 @@ const LevelTile = ({ levelRef }) => {
   const { isLargeText } = useTheme();
   const openBoard = useOpenBoard();
   const levels = useSaved('levels');
-  const game = useSaved('games')[levelRef];
+  const games = useSaved('games');
 
   const { level } = parseLevelRef(levelRef);
   const { solved, bestTimeMs, attempts } = progressOf(levels, levelRef);
   const isOpen = isReached(levels, levelRef);
-  const isHalfPlayed = Boolean(game) && isBegun(game, levelPuzzle(levelRef));
+  const isHalfPlayed = isInPlay({ games }, levelRef);
   const isNext = isOpen && !solved;
   const plainTone = isOpen ? 'ink' : 'muted';
 

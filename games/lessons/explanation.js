@@ -1,6 +1,7 @@
 // A deduction in words: language keys, and this board's digits and units to put in them.
 // A unit's kind picks a whole sentence, because languages inflect "row" and "box" differently.
 import { FIRST_BOX, boxOf, unitKind, unitNumber } from '../../engine/units.js';
+import { leftToRight } from '../../utils/text.js';
 import { positionOf } from '../sudoku/board.js';
 
 const numbered = (name, units) =>
@@ -23,9 +24,6 @@ const fish = ({ units }) => ({
   ...numbered('base', units.slice(0, units.length / 2)),
   ...numbered('cover', units.slice(units.length / 2)),
 });
-
-// Isolated, so that the arrows read left to right inside a right-to-left sentence.
-const leftToRight = (text) => `\u2066${text}\u2069`;
 
 const xyChain = ({ links, digits }) => ({
   forced: leftToRight([...links.map(({ digit }) => digit), ...digits].join('\u2060→\u2060')),

@@ -2,12 +2,12 @@
 // A merge takes nothing away, and merging the same progress again changes nothing.
 import { keyedBy } from '../../utils/collections.js';
 import { isSameData } from '../../utils/json.js';
+import { hasBadge } from '../daily/badges.js';
 import { stageRef } from '../endless/stages.js';
-import { MODE_RULES, puzzleOf } from '../modes.js';
+import { MODE_RULES } from '../modes.js';
 import { hasPremium } from '../premium/entitlement.js';
 import { betterTime, logSolves, loggedSolves } from '../stats/log.js';
 import { mergeTotals, solveCounts } from '../stats/totals.js';
-import { isBegun } from '../sudoku/game.js';
 import {
   dailyCount,
   keepUnchanged,
@@ -17,7 +17,7 @@ import {
   withoutSolvedGames,
 } from './recovery.js';
 import { nextSerial } from './solves.js';
-import { unfinishedGame } from './unfinishedGames.js';
+import { isInPlay, unfinishedGame } from './unfinishedGames.js';
 
 /** Every key of either table. `choose` settles a key that both have. */
 const mergeTables = (ours, theirs, choose) =>
@@ -45,13 +45,8 @@ const mergeLevel = (ours, theirs) => ({
 
 const mergeBadges = (ours, theirs) => [
   ...ours,
-  ...theirs.filter((badge) => !ours.some(({ month }) => month === badge.month)),
+  ...theirs.filter(({ month }) => !hasBadge(ours, month)),
 ];
-
-const isInPlay = (saved, ref) => {
-  const game = unfinishedGame(saved, ref);
-  return Boolean(game) && isBegun(game, puzzleOf(ref, saved));
-};
 
 /** Their run replaces ours if it is as deep, is not one that we have ended, and costs us no board. */
 const mergeEndless = (ours, theirs, newSolves) => {

@@ -1,6 +1,7 @@
 // The unfinished games, by ref.
 import { puzzleOf } from '../modes.js';
 import { holdsGivens } from '../sudoku/board.js';
+import { isBegun } from '../sudoku/game.js';
 
 export const BOARDS_WITH_UNDO = 8;
 
@@ -21,4 +22,10 @@ export const trimHistories = (games, openedRef) => {
 export const unfinishedGame = (saved, ref) => {
   const game = saved.games[ref];
   return game && holdsGivens(game.cells, puzzleOf(ref, saved)) ? game : undefined;
+};
+
+/** Whether the board has a saved game with a digit or note in it. */
+export const isInPlay = (saved, ref) => {
+  const game = unfinishedGame(saved, ref);
+  return Boolean(game) && isBegun(game, puzzleOf(ref, saved));
 };

@@ -42,7 +42,7 @@ export const betterTime = (a, b) => (a === null || (b !== null && b < a) ? b : a
 
 /** A hinted solve sets no best time. */
 export const bestTimeAfter = (bestTimeMs, { timeMs, hintsUsed }) =>
-  hintsUsed ? bestTimeMs : Math.min(bestTimeMs ?? Infinity, timeMs);
+  hintsUsed ? bestTimeMs : betterTime(bestTimeMs, timeMs);
 
 /** In order of serial, and each id once. */
 export const loggedSolves = (log) => {

@@ -73,7 +73,8 @@ const place = (session, placement, { autoRemoveNotes, mistakeLimit }) => {
   if (game.state === 'solved') return afterMove(session, game, 'solved', { cell, digit });
   const units = completeUnitsAt(game.cells, puzzle, cell);
   // A digit that is used up is let go, as one more tap with it could only be a mistake.
-  const next = digitsLeft(game.cells, puzzle)[digit - 1] ? session : { ...session, chosenDigit: 0 };
+  const isUsedUp = session.chosenDigit > 0 && digitsLeft(game.cells, puzzle)[digit - 1] === 0;
+  const next = isUsedUp ? { ...session, chosenDigit: 0 } : session;
   return afterMove(next, game, units.length ? 'unit' : 'place', { cell, digit, units });
 };
 

@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import { levelPuzzle } from '../games/campaign/packs.js';
 import { dailyPuzzle } from '../games/daily/schedule.js';
 import { LOOK_MS, test } from './support/app.js';
+import { settle } from './support/settling.js';
 import { TOUR_TIME, tourist } from './support/tour.js';
 
 const CONTROLS = 'button, [role=button], [role=radio], [role=switch], [role=tab], [role=link]';
@@ -64,42 +65,39 @@ const stoppedApp = async (app, page) => {
       ].join('\n'),
     );
 
-  const settledState = async (before) => {
-    await sleep(60);
-    const now = await state();
-    return now === before ? now : settledState(now);
+  const passTime = async (ms) => {
+    await settle(page);
+    await page.clock.runFor(ms);
+    await settle(page);
   };
 
-  const waitFor = async (locator) => {
-    await expect(async () => {
-      await page.clock.runFor(LOOK_MS);
-      expect(await locator.count()).toBeGreaterThan(0);
-    }).toPass({ intervals: [20] });
+  const waitFor = async (testID) => {
+    while (!(await app.element(testID).count())) await passTime(LOOK_MS);
   };
 
   /** Starts afresh, and presses each control as a keyboard would. */
   const goTo = async (way) => {
     await page.goto('about:blank');
     await page.goto(app.url);
-    await waitFor(app.element('home-daily'));
+    await waitFor('home-daily');
     for (const testID of way) {
-      await waitFor(app.element(testID));
+      await settle(page);
+      await waitFor(testID);
       await app.element(testID).dispatchEvent('click');
     }
-    await settledState();
-    await page.clock.runFor(2 * LOOK_MS);
-    await settledState();
+    await passTime(2 * LOOK_MS);
   };
 
   const expectDoubleTapAsOne = async (control, gapMs, name) => {
     await control.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+    await settle(page);
     const { x, y, width, height } = await control.boundingBox();
     await page.touchscreen.tap(x + width / 2, y + height / 2);
-    await settledState();
-    await page.clock.runFor(gapMs);
-    const afterOne = await settledState();
+    await passTime(gapMs);
+    const afterOne = await state();
     await page.touchscreen.tap(x + width / 2 + 3, y + height / 2 - 3);
-    expect(await settledState(afterOne), name).toBe(afterOne);
+    await settle(page);
+    expect(await state(), name).toBe(afterOne);
   };
 
   return { goTo, expectDoubleTapAsOne };
@@ -148,5 +146,13 @@ for (const [width, height, gapMs] of [
         await expect(app.element(sheet)).toBeVisible();
       });
     }
+
+    test('on a language that is slow to arrive', async ({ app, page }) => {
+      const { goTo, expectDoubleTapAsOne } = await stoppedApp(app, page);
+      await goTo(WAYS['the language sheet']);
+      await page.route(/\/de-/, (route) => sleep(1000).then(() => route.continue()));
+      await expectDoubleTapAsOne(app.element('language-de'), gapMs, 'language-de');
+      expect(await page.locator('html').getAttribute('lang')).toBe('de');
+    });
   });
 }

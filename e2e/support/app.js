@@ -6,8 +6,9 @@ import { Player } from '../../games/__tests__/support/player.js';
 import { NOTHING_SAVED } from '../../games/progress/saved.js';
 import { serve } from '../../scripts/serve.js';
 import { changesBetween } from '../../services/storage/format.js';
+import { settle, watchRequests } from './settling.js';
 
-/** Any control must work this long after the tap that brought it up. */
+/** Any control must work this long after it appears. */
 export const LOOK_MS = 500;
 
 export const taughtPlayer = (settings) =>
@@ -23,8 +24,11 @@ export const appOn = (page, url) => {
       const repeats = /^(cell|key)-/.test(testID);
       if (!(repeats && last.repeats)) await sleep(Math.max(0, last.at + LOOK_MS - Date.now()));
       await element(testID).tap();
+      // A busy machine may still be drawing what the tap brought up.
+      await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
       last = { at: Date.now(), repeats };
     }
+    await settle(page);
   };
   const board = async () => {
     await element('cell-0').waitFor();
@@ -39,6 +43,7 @@ export const appOn = (page, url) => {
 
   const launch = async ({ player, at = '2027-01-06T12:00Z', textScale } = {}) => {
     await page.clock.setSystemTime(at);
+    await watchRequests(page);
     await page.addInitScript(
       ({ entries, fontSize }) => {
         if (!localStorage.length) entries.forEach((entry) => localStorage.setItem(...entry));
@@ -57,9 +62,10 @@ export const appOn = (page, url) => {
   };
 
   const solve = async ({ solution }) => {
-    for (const [cell, digit] of [...(await board())].entries()) {
-      if (digit !== solution[cell]) await tap(`cell-${cell}`, `key-${solution[cell]}`);
-    }
+    const taps = [...(await board())].flatMap((digit, cell) =>
+      digit === solution[cell] ? [] : [`cell-${cell}`, `key-${solution[cell]}`],
+    );
+    await tap(...taps);
   };
 
   return { url, element, tap, board, launch, solve };

@@ -6,8 +6,7 @@
 //   struck        for each cell, the mask of digits ruled out by a removed note or by a hint.
 //                 A note that was never written rules nothing out.
 //   isNoting      whether the keys write notes
-//   lastHint      { key, page }: the hint that was last counted and how far it was read; or null
-//   hintedStrike  the cell whose struck answer a hint last pointed out, or null
+//   hintsRead     a { key, page } for each hint that was counted: which it was, and where it was left
 //   mistakes      wrong digits entered, which undo does not refund
 //   notesUsed     pencil marks written
 //   hintsUsed     hints counted
@@ -41,8 +40,7 @@ export const newGame = ({ mode, ref, puzzle }, { id, now, today }) => ({
   notes: Array(CELL_COUNT).fill(0),
   struck: Array(CELL_COUNT).fill(0),
   isNoting: false,
-  lastHint: null,
-  hintedStrike: null,
+  hintsRead: [],
   mistakes: 0,
   elapsedMs: 0,
   history: [],

@@ -154,6 +154,20 @@ test('each hint places one correct digit and is counted', () => {
   expect(player.openCells).toHaveLength(open - 2);
 });
 
+test('hints that undo brings back are not counted again, and open where they were left', () => {
+  player.takesHint().takesHint().does('undo').does('undo');
+  expect(player.does('openHint').session.hint.page).toBe(1);
+  expect(player.does('dismiss').takesHint().takesHint().game.hintsUsed).toBe(2);
+  expect(player.takesHint().game.hintsUsed).toBe(3);
+});
+
+test('two struck answers count once each, however often undo strikes them again', () => {
+  player.does('fillNotes');
+  for (const cell of player.openCells.slice(0, 2)) player.notes(cell, player.answerAt(cell));
+  player.takesHint().takesHint().does('undo').does('undo');
+  expect(player.takesHint().takesHint().game.hintsUsed).toBe(2);
+});
+
 test('a hinted solve counts for the streak, is logged so, and sets no best time', () => {
   player.takesHint().finishes();
   expect(player.streak).toBe(1);

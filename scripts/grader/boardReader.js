@@ -2,11 +2,10 @@
 // that one which has lost a row never borrows one from the next.
 //
 // A row is:
-//   cells         its cells as written
-//   mayBeTitle    whether it is just a number beside words, as in "Puzzle 202701101"
-//   lineNumber    where it stands
-//   gap           how far it is set apart from the row above, by GAP_WIDTHS
-//   continuesRun  true if the rows above it were too many to hold, and have been read uncounted
+//   cells       its cells as written
+//   mayBeTitle  whether it is just a number beside words, as in "Puzzle 202701101"
+//   lineNumber  where it stands
+//   gap         how far it is set apart from the row above, by GAP_WIDTHS
 import { gridOf } from '../../engine/grid.js';
 import { isCells, withDots } from './pieces.js';
 import { faultOf, readLine, ROW_LENGTH } from './readLine.js';
@@ -16,6 +15,8 @@ const GAP_WIDTHS = { rule: 1, blank: 3, comment: 3 };
 
 // Rows wait until they can be counted, but memory must not grow with the file.
 const MOST_ROWS_HELD = 100 * ROW_COUNT;
+// This many grids must look right before those above them are read uncounted.
+const GRIDS_AS_PROOF = 9;
 
 // The labels of nine rows or columns, in order.
 const NUMBERING = /^(123456789|012345678|ABCDEFGH[IJ])$/i;
@@ -25,6 +26,7 @@ const STROKES = /^(?:-+|_+|\*+)$/;
 const givensOf = (rows) => withDots(rows.map(({ cells }) => cells).join(''));
 const isStrokes = ({ cells }) => STROKES.test(cells);
 const repeatsDigit = (rows) => gridOf(givensOf(rows)) === null;
+const areMiscounted = (grids) => grids.filter(repeatsDigit).length > grids.length / 2;
 const isFaulty = ({ cells }) => cells.length !== ROW_LENGTH || !isCells(cells);
 
 /** `---------` is an empty row only beside a row that also marks its empty cells with dashes. */
@@ -82,8 +84,7 @@ function gridsIn(rows) {
   if (!rows.some(mayBeSpacer)) return nines.every(fits) ? nines : [rows];
 
   // With spacers counted as rows the count may fit by chance, but then the grids repeat digits.
-  const isCountRight = nines.every(fits) && nines.filter(repeatsDigit).length <= nines.length / 2;
-  return isCountRight ? nines : gridsIn(withSpacersAsGaps(rows));
+  return nines.every(fits) && !areMiscounted(nines) ? nines : gridsIn(withSpacersAsGaps(rows));
 }
 
 function faultsOfGrid(rows) {
@@ -95,12 +96,7 @@ function faultsOfGrid(rows) {
   const [first, last] = [rows[0], rows.at(-1)];
   const count =
     first === last ? '1 row' : `${rows.length} rows from here to line ${last.lineNumber}`;
-  const isInDoubt = first.continuesRun && rows.length > ROW_COUNT;
-  const doubt = isInDoubt ? ' The boards before this line may have been misread.' : '';
-  return [
-    `Line ${first.lineNumber}: found ${count}, but a board has ${ROW_COUNT}.${doubt}`,
-    ...faults,
-  ];
+  return [`Line ${first.lineNumber}: found ${count}, but a board has ${ROW_COUNT}.`, ...faults];
 }
 
 /**
@@ -134,16 +130,22 @@ export function createBoardReader({ onBoard, onFault, onNote }) {
     held = [];
   }
 
-  /** Keeps back only the last grid, which may be unfinished. */
+  /** Below a lost row, every nine rows mix two boards, and so nearly always repeat a digit. */
   function makeRoom() {
+    const from = held[0].lineNumber;
     const grids = gridsIn(held);
-    held = grids.length > 1 ? grids.pop() : [grids[0].pop()];
-    held[0].continuesRun = true;
-    grids.forEach(readGrid);
+    const proof = grids.splice(Math.max(1, grids.length - GRIDS_AS_PROOF));
+    held = proof.flat();
+    if (areMiscounted(proof.map(withoutMargins))) {
+      const to = held[0].lineNumber;
+      onFault(`Line ${from}: a row seems lost or doubled, so nothing up to line ${to} is graded.`);
+    } else {
+      grids.forEach(readGrid);
+    }
   }
 
   function addRow({ cells, mayBeTitle }, lineNumber) {
-    const row = { cells, mayBeTitle, lineNumber, gap, continuesRun: false };
+    const row = { cells, mayBeTitle, lineNumber, gap };
     if (held.at(-1)?.mayBeTitle !== mayBeTitle) readHeldRows();
     if (held.length > 0 && isRuleBeside(row, held.at(-1))) {
       gap += GAP_WIDTHS.rule;

@@ -147,8 +147,28 @@ test.each([
   expect(faults[0]).toMatch(/^Line 1: /);
 });
 
-test('grids that touch are read without waiting for the end, and a miscount is still told', () => {
-  const text = fileOf(Array(1001).fill(FIRST), 'nine lines with nothing between boards');
-  expect(read(text)).toEqual(cleanly(...Array(1001).fill(BOARD)));
-  expect(read(text.slice(10)).faults).toEqual([expect.stringContaining('may have been misread')]);
+describe('more grids that touch than can be held', () => {
+  const boards = givensOf(campaign);
+  const lines = fileOf(campaign, 'nine lines with nothing between boards').trim().split('\n');
+
+  test('are read without waiting for the end', () => {
+    const onBoard = jest.fn();
+    const reader = createBoardReader({ onBoard });
+    lines.forEach((line, index) => reader.read(line, index + 1));
+    expect(onBoard.mock.calls.length).toBeGreaterThanOrEqual(200);
+  });
+
+  test('may have a board that repeats a digit among them', () => {
+    const some = boards.map((board, index) => (index % 7 ? board : `11${board.slice(2)}`));
+    expect(read(...some.join('').match(/.{9}/g))).toEqual(cleanly(...some));
+  });
+
+  test('are never misread when a row is lost or doubled', () => {
+    const property = fc.property(fc.nat(lines.length - 1), fc.boolean(), (at, isLost) => {
+      const result = read(...(isLost ? lines.toSpliced(at, 1) : lines.toSpliced(at, 0, lines[at])));
+      expect(result.boards).toEqual(boards.slice(0, result.boards.length));
+      expect(result.faults[0]).toMatch(new RegExp(`^Line ${9 * result.boards.length + 1}: `));
+    });
+    fc.assert(property, { seed: 1, numRuns: 200, unbiased: true });
+  });
 });

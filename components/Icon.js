@@ -2,7 +2,7 @@ import { StyleSheet, Text } from 'react-native';
 import GLYPHS from '../assets/icons/glyphs.json' with { type: 'json' };
 import { useLocale } from '../contexts/LocaleContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
-import { ICON_FAMILY } from '../theme/fonts';
+import { ICON_FAMILY } from '../theme/type.js';
 
 const POINTING = ['arrow-left', 'chevron-left', 'chevron-right', 'undo-variant', 'redo-variant'];
 

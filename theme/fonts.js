@@ -2,10 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import ICON_FONT from '../assets/icons/font.ttf';
-import { BOLD, REGULAR } from './type.js';
-
-/** The Material Community icons that the app uses. scripts/assets/iconFont.js picks them. */
-export const ICON_FAMILY = 'sudoku-icons';
+import { BOLD, ICON_FAMILY, REGULAR } from './type.js';
 
 const FILES = { [REGULAR]: Inter_400Regular, [BOLD]: Inter_700Bold, [ICON_FAMILY]: ICON_FONT };
 

@@ -1,7 +1,6 @@
 // public/index.html declares Inter, so that a browser fetches it while it fetches the script.
 import ICON_FONT from '../assets/icons/font.ttf';
-
-export const ICON_FAMILY = 'sudoku-icons';
+import { ICON_FAMILY } from './type.js';
 
 const icons = new FontFace(ICON_FAMILY, `url(${ICON_FONT})`, { display: 'block' });
 document.fonts.add(icons);

@@ -3,6 +3,9 @@ import { keyedBy } from '../utils/collections.js';
 export const REGULAR = 'Inter_400Regular';
 export const BOLD = 'Inter_700Bold';
 
+/** The Material Community icons that the app uses. scripts/assets/iconFont.js picks them. */
+export const ICON_FAMILY = 'sudoku-icons';
+
 export const MAX_TEXT_SCALE = 2;
 
 /** From here on, rows of text stack and the Board may scroll. */

@@ -4,6 +4,7 @@
 //   refPattern                           what its refs look like
 //   puzzle(ref, saved)                   the board
 //   isReached(ref, saved, today)         whether the player has got as far as this board
+//   isSolved(ref, saved)                 whether the board that it now names was ever solved
 //   isAhead(ref, today)                  whether an open board must close, as the clock went back
 //   needsPremium(ref)                    whether the board is paid for
 //   next(ref)                            the board that a solve leads on to, if any
@@ -23,6 +24,7 @@ import { DAILY } from './daily/mode.js';
 import { ENDLESS } from './endless/mode.js';
 
 const USUAL = {
+  isSolved: () => false,
   isAhead: () => false,
   needsPremium: () => false,
   next: () => undefined,
@@ -53,6 +55,9 @@ export const isPremiumLocked = (ref, isPremium) => !isPremium && rulesOf(ref).ne
 
 export const canOpen = (ref, saved, today, isPremium) =>
   rulesOf(ref).isReached(ref, saved, today) && !isPremiumLocked(ref, isPremium);
+
+/** Solved, and not opened again since. */
+export const isFinished = (ref, saved) => !saved.games[ref] && rulesOf(ref).isSolved(ref, saved);
 
 export const refAfter = (ref) => rulesOf(ref).next(ref);
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useActions, useSaved } from '../contexts/ProgressContext.js';
-import { recordOf } from '../games/daily/records.js';
+import { isFinished } from '../games/modes.js';
 
 const Opener = ({ route, navigation, setIsOpened }) => {
   const { ref } = route.params;
@@ -8,17 +8,17 @@ const Opener = ({ route, navigation, setIsOpened }) => {
   const dailies = useSaved('dailies');
   const levels = useSaved('levels');
   const games = useSaved('games');
-  const isFinished = !games[ref] && Boolean(recordOf(dailies, ref) || levels[ref]?.solved);
+  const leadsBack = isFinished(ref, { dailies, levels, games });
 
   useEffect(() => {
     // A tab that was left on yesterday's result is reloaded for today's board, which Home offers.
-    if (isFinished) {
+    if (leadsBack) {
       navigation.goBack();
     } else {
       openBoard({ ref });
       setIsOpened(true);
     }
-  }, [isFinished, navigation, openBoard, ref, setIsOpened]);
+  }, [leadsBack, navigation, openBoard, ref, setIsOpened]);
 
   return null;
 };

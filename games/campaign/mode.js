@@ -7,6 +7,7 @@ export const CAMPAIGN = {
   refPattern: /^p([1-9]|1\d|20)-l([1-9]|1[0-5])$/,
   puzzle: (ref) => levelPuzzle(ref),
   isReached: (ref, { levels }) => isReached(levels, ref),
+  isSolved: (ref, { levels }) => progressOf(levels, ref).solved,
   needsPremium: (ref) => packOf(ref).premium,
   next: (ref) => levelAfter(ref),
   freeMistakeLimit: FREE_MISTAKE_LIMIT,

@@ -28,6 +28,7 @@ export const DAILY = {
   refPattern: DATE_PATTERN,
   puzzle: (ref) => dailyPuzzle(ref),
   isReached: (ref, _, today) => isPlayableDate(ref, today),
+  isSolved: (ref, { dailies }) => Boolean(recordOf(dailies, ref)),
   isAhead: (ref, today) => ref > today,
   finalRecord: ({ dailies }, ref) => recordOf(dailies, ref),
   bestTime: ({ dailies }, { ref }) => weekdayBest(dailies, ref),

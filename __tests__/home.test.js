@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { typicalSeconds } from '../engine/estimate.js';
+import * as records from '../games/daily/records.js';
 import { dailyPuzzle } from '../games/daily/schedule.js';
 import { datesEndingOn } from '../utils/dates.js';
 import { board, element, isShown, launch, tap, taughtPlayer, wait } from './support/app.js';
@@ -51,4 +52,19 @@ test('Learn the rules stays on Home after Back on its first card, and goes after
   expect(isShown('home-learn')).toBe(true);
   await tap('home-learn', 'lesson-done');
   expect(isShown('home-learn')).toBe(false);
+});
+
+test('Home and the Calendar do no work for a move, and catch up once they are uncovered', async () => {
+  await launch();
+  await tap('home-calendar', 'day-2027-01-05');
+  const dayStatus = jest.spyOn(records, 'dayStatus');
+  await tap('tool-fill');
+  expect(dayStatus).toHaveBeenCalledTimes(0);
+
+  await tap('back');
+  expect(dayStatus).toHaveBeenCalled();
+  expect(element('day-2027-01-05')).toHaveAccessibleName(/In progress/);
+  await tap('back');
+  expect(element('week-2027-01-05')).toHaveAccessibleName(/In progress/);
+  dayStatus.mockRestore();
 });

@@ -21,6 +21,9 @@ const PARTS = Object.keys(NOTHING_SAVED);
 
 // A context for each part, so that a move renders only what shows a game.
 const PART_CONTEXTS = keyedBy(PARTS, () => createContext(null));
+// Screens get the games from FrozenGames. It reads them from a context of its own, because React
+// renders the readers of a changed context even where an inner provider holds it steady.
+const ROOT_CONTEXTS = { ...PART_CONTEXTS, games: createContext(null) };
 const SessionContext = createContext(null);
 const ActionsContext = createContext(null);
 const StoreContext = createContext(null);
@@ -49,7 +52,7 @@ export const useSaveStatus = () => {
 /** While `isFrozen`, its children keep the saved games as they were, so no move renders them. */
 export const FrozenGames = ({ isFrozen, children }) => {
   const Games = PART_CONTEXTS.games;
-  const games = useSaved('games');
+  const games = useContext(ROOT_CONTEXTS.games);
   const [shown, setShown] = useState(games);
   if (!isFrozen && shown !== games) setShown(games);
   return <Games value={shown}>{children}</Games>;
@@ -106,7 +109,7 @@ export const ProgressProvider = ({ store, children }) => {
   useRetries(store);
 
   const withParts = PARTS.reduce((inner, part) => {
-    const Part = PART_CONTEXTS[part];
+    const Part = ROOT_CONTEXTS[part];
     return <Part value={saved[part]}>{inner}</Part>;
   }, children);
 
